@@ -1,0 +1,41 @@
+/** Artwork keeps these colours in every theme. */
+export const PAINTS = {
+    ink: '#252525',
+    black: '#3A3A44',
+    slate: '#6B7280',
+    grey: '#9AA3B0',
+    silver: '#D3D8E0',
+    white: '#FFFFFF',
+    cream: '#FFF3D6',
+    horn: '#F6D9A8',
+    fawn: '#D9B48C',
+    brown: '#9A7355',
+    cocoa: '#694A38',
+    chestnut: '#C4602F',
+    maroon: '#A92F3F',
+    red: '#F23B3B',
+    coral: '#FF6B5E',
+    peach: '#FFA58A',
+    rose: '#FF7FA6',
+    pink: '#FFCFDC',
+    orange: '#FF8C42',
+    amber: '#F9C117',
+    yellow: '#FFE14D',
+    lime: '#A4E84A',
+    green: '#45CE5A',
+    forest: '#1F9E52',
+    teal: '#2DD4C8',
+    sky: '#6CC8FF',
+    azure: '#2496F0',
+    blue: '#4463F7',
+    violet: '#8B55EE',
+    paleBlue: '#DDEEFF',
+    paleGreen: '#DDF7E3',
+    paleYellow: '#FFF3C9',
+    palePink: '#FFE5E2',
+    paleViolet: '#EBE4FF',
+} as const;
+
+export type Paint = keyof typeof PAINTS;
+
+export const OUTLINE_WIDTH = 2.4;
