@@ -33,3 +33,29 @@ export interface UploadsPage extends FeedPage {
 }
 
 export type LikeState = Pick<GalleryPost, 'postId' | 'liked' | 'likeCount' | 'likeVersion'>;
+
+export type GalleryErrorCode =
+    'invalid' | 'noIdentity' | 'notYours' | 'notFound' | 'noFile' | 'deleted' | 'limit' | 'unavailable';
+
+interface PageRequest {
+    speciesId?: string | null;
+    cursor?: string | null;
+}
+
+type NoReply = Record<string, never>;
+
+/** Each call by the name that `functions.invoke` takes. docs/gallery-api.md describes them. */
+export interface GalleryCalls {
+    'gallery/feed': { body: PageRequest & { order: FeedOrder }; reply: FeedPage };
+    'gallery/posts': { body: { postIds: string[] }; reply: { posts: GalleryPost[] } };
+    'gallery/my-uploads': { body: PageRequest; reply: UploadsPage };
+    'gallery/create-post': {
+        body: Pick<GalleryPost, 'postId' | 'speciesId' | 'birdName'>;
+        reply: { post: GalleryPost };
+    };
+    'gallery/set-liked': { body: { postId: string; liked: boolean; wish: number }; reply: LikeState };
+    'gallery/report': { body: { postId: string }; reply: NoReply };
+    'gallery/delete-post': { body: { postId: string }; reply: NoReply };
+    'gallery/delete-my-data': { body: { wish: number }; reply: NoReply };
+    'moderation/check': { body: { postId: string }; reply: { post: GalleryPost } };
+}
