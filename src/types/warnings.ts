@@ -7,6 +7,8 @@ export interface Weighing {
 
 export interface WeightProfile {
     growing: boolean;
+    /** The day that "still growing" was switched off. Weighings before it stay a chick's. */
+    grownOn?: Day | null;
     adultRange: TenthsRange | null;
     chosenUsuals: ChosenUsual[];
 }
@@ -22,6 +24,8 @@ export interface WeightWarning {
 
 export interface JudgedWeighing extends Weighing {
     usualTenths: Tenths | null;
+    /** The lowest and highest that the settled usual weight has been, which expose a very slow change. */
+    usualSpan: TenthsRange | null;
     warning: WeightWarning | null;
 }
 

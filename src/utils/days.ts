@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 
 import type { Day } from '@/types/diary';
@@ -21,6 +20,11 @@ export function shiftDay(day: Day, days: number): Day {
     return dayOf(addDays(dateOf(day), days));
 }
 
+/** Days since 1970. A date without a time is parsed as UTC, where every day is equally long. */
+export function dayNumber(day: Day): number {
+    return Date.parse(day) / 86_400_000;
+}
+
 export function daysBetween(earlier: Day, later: Day): number {
-    return differenceInCalendarDays(dateOf(later), dateOf(earlier));
+    return dayNumber(later) - dayNumber(earlier);
 }
