@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement, useId } from 'react';
-import Svg, { ClipPath, G, Path } from 'react-native-svg';
+import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
 
 import { OUTLINE_WIDTH, PAINTS } from '@/constants/art/paints';
 import type { Mark, Shape, Solid } from '@/types/art';
@@ -19,9 +19,11 @@ function drawSolid({ d, fill, marks }: Solid, id: string): ReactElement {
     if (!marks?.length) return <Path key={id} d={d} fill={fill} {...OUTLINE} />;
     return (
         <Fragment key={id}>
-            <ClipPath id={id}>
-                <Path d={d} />
-            </ClipPath>
+            <Defs>
+                <ClipPath id={id}>
+                    <Path d={d} />
+                </ClipPath>
+            </Defs>
             <Path d={d} fill={fill} />
             <G clipPath={`url(#${id})`}>{marks.map(drawMark)}</G>
             <Path d={d} fill="none" {...OUTLINE} />

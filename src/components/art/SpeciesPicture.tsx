@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { MASCOT } from '@/constants/art/mascot';
 import type { SpeciesId } from '@/constants/species';
+import { birdPicture } from '@/utils/birdPicture';
 
 import { Drawing } from './Drawing';
 
@@ -11,10 +11,12 @@ interface SpeciesPictureProps {
     size: number;
 }
 
-export const SpeciesPicture = memo(function SpeciesPicture({ size }: SpeciesPictureProps): ReactElement {
+/** A bird on a pale disc, which keeps its outline visible on dark cards. */
+export const SpeciesPicture = memo(function SpeciesPicture({ speciesId, size }: SpeciesPictureProps): ReactElement {
+    const { disc, viewBox, shapes } = birdPicture(speciesId);
     return (
-        <View aria-hidden>
-            <Drawing shapes={MASCOT.calm.layers.flatMap((layer) => layer.shapes)} size={size} />
+        <View aria-hidden style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: disc }}>
+            <Drawing shapes={shapes} size={size} viewBox={viewBox} />
         </View>
     );
 });

@@ -10,10 +10,10 @@ export interface MascotLayer {
     motion?: MotionName;
 }
 
-const { ink, white, yellow, amber, orange, coral, peach, teal, silver, maroon } = PAINTS;
+const { ink, white, yellow, amber, orange, coral, peach, teal, maroon } = PAINTS;
 
 const FEET: Shape = {
-    d: 'M38 87Q30 92 33 95H44Q47 92 44 87ZM62 87Q70 92 67 95H56Q53 92 56 87Z',
+    d: 'M37 86C29 92 31 96 38 96C45 96 47 93 45 87ZM63 86C71 92 69 96 62 96C55 96 53 93 55 87Z',
     fill: orange,
 };
 
@@ -24,7 +24,6 @@ function body(cheeks: string): Shape {
         marks: [
             { d: 'M15 20H85V62Q79 71 70 66Q65 75 57 69Q50 77 43 69Q35 75 30 66Q21 71 15 62Z', color: yellow },
             { d: oval(30, 58, 5.4, 4.6) + oval(70, 58, 5.4, 4.6), color: cheeks },
-            { d: 'M41 80Q44 83 47 80M53 80Q56 83 59 80', color: silver, width: 1.8 },
         ],
     };
 }
@@ -36,9 +35,9 @@ const PLUME: Shape[] = [
 ];
 
 const DROOPING_PLUME: Shape[] = [
-    { d: 'M50 28C41 18 27 21 22 32C31 35 42 33 50 28Z', fill: teal },
-    { d: 'M50 28C60 19 74 23 79 34C69 36 58 33 50 28Z', fill: amber },
-    { d: 'M47 28C46 13 63 8 72 21C63 20 56 22 53 29Z', fill: coral },
+    { d: 'M50 27C41 14 25 16 19 29C29 32 42 31 50 27Z', fill: teal },
+    { d: 'M50 27C62 17 78 21 83 35C71 36 58 33 50 27Z', fill: amber },
+    { d: 'M46 28C42 10 63 4 73 19C63 18 57 21 54 29Z', fill: coral },
 ];
 
 const OPEN_EYES: Shape[] = [
@@ -56,7 +55,7 @@ export const MASCOT: Record<MascotMood, { motion: MotionName; layers: MascotLaye
                 shapes: [
                     FEET,
                     {
-                        d: 'M23 54C12 59 8 71 10 80C18 80 25 75 28 68ZM77 54C88 59 92 71 90 80C82 80 75 75 72 68Z',
+                        d: 'M23 52C13 57 7 66 7 73Q9 76 13 75Q15 81 21 78L28 72ZM77 52C87 57 93 66 93 73Q91 76 87 75Q85 81 79 78L72 72Z',
                         fill: teal,
                     },
                     body(coral),
@@ -82,7 +81,7 @@ export const MASCOT: Record<MascotMood, { motion: MotionName; layers: MascotLaye
                 shapes: [
                     { d: 'M27 54C22 43 14 35 7 34C3 38 4 44 8 48C4 51 7 57 12 58C11 65 19 70 27 69Z', fill: teal },
                 ],
-                motion: 'flapClockwise',
+                motion: 'flapRightWing',
             },
             {
                 shapes: [
@@ -91,14 +90,14 @@ export const MASCOT: Record<MascotMood, { motion: MotionName; layers: MascotLaye
                         fill: teal,
                     },
                 ],
-                motion: 'flapAnticlockwise',
+                motion: 'flapLeftWing',
             },
             {
                 shapes: [
                     ...PLUME,
                     FEET,
                     body(coral),
-                    { d: 'M32.5 49Q37.5 41 42.5 49M57.5 49Q62.5 41 67.5 49', color: ink, width: 3.2 },
+                    { d: 'M31.5 48Q36.5 40 41.5 48M58.5 48Q63.5 40 68.5 48', color: ink, width: 3.2 },
                     {
                         d: 'M44 55Q44 66 50 66Q56 66 56 55Z',
                         fill: maroon,
@@ -118,7 +117,7 @@ export const MASCOT: Record<MascotMood, { motion: MotionName; layers: MascotLaye
                     FEET,
                     body(peach),
                     {
-                        d: 'M20 62C15 76 30 86 48 76C40 68 30 65 20 62ZM80 62C85 76 70 86 52 76C60 68 70 65 80 62Z',
+                        d: 'M20 60C13 69 15 81 24 88C31 80 31 68 20 60ZM80 60C87 69 85 81 76 88C69 80 69 68 80 60Z',
                         fill: teal,
                     },
                     { d: 'M44 59Q46 53 50 53Q54 53 56 59L50 63Z', fill: orange },

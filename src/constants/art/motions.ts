@@ -44,8 +44,8 @@ export const MOTIONS = {
         milliseconds: 640,
         repeats: 3,
     },
-    flapClockwise: swing('26% 62%', -18, 320, 6),
-    flapAnticlockwise: swing('74% 62%', 18, 320, 6),
+    flapRightWing: swing('26% 62%', -18, 320, 6),
+    flapLeftWing: swing('74% 62%', 18, 320, 6),
     sway: swing('50% 28%', 7, 2600, 4),
     lean: swing('50% 95%', -3, 3200, 1),
 } satisfies Record<string, MotionScript>;

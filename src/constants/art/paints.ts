@@ -4,6 +4,7 @@ export const PAINTS = {
     black: '#3A3A44',
     slate: '#6B7280',
     grey: '#9AA3B0',
+    steel: '#7494C4',
     silver: '#D3D8E0',
     white: '#FFFFFF',
     cream: '#FFF3D6',
