@@ -12,7 +12,7 @@ import {
     WING_MARKINGS,
 } from '@/constants/art/birdParts';
 import { OUTLINE_WIDTH, type Paint, PAINTS } from '@/constants/art/paints';
-import { PLUMAGE, UNKNOWN_PLUMAGE } from '@/constants/art/plumage';
+import { type Plumage, PLUMAGE, UNKNOWN_PLUMAGE } from '@/constants/art/plumage';
 import type { SpeciesId } from '@/constants/species';
 import type { Mark, Shape, Solid } from '@/types/art';
 
@@ -35,8 +35,8 @@ function solid(d: string | undefined, paint: Paint, marks?: Mark[]): Solid | und
 
 /** The tightest view that keeps tail and crest on the disc. */
 function frame({ tail, crest }: Plumage): string {
-    if (tail[0] === 'long') return crest ? '-19 -8 118 118' : '-12 -1 110 110';
-    return crest ? '-1 -6 106 106' : '2 3 98 98';
+    if (tail[0] === 'long') return crest ? '-16 -7 117 117' : '-9 1 110 110';
+    return crest ? '-1 -6 106 106' : '1 3 98 98';
 }
 
 /** Assembles a species from the shared parts, from back to front. */
