@@ -10,7 +10,7 @@ export interface PastWeighing extends JudgedWeighing {
 
 export type Usual = Pick<JudgedWeighing, 'usualTenths' | 'usualSpan'>;
 
-const WINDOW_DAYS = 100;
+const WINDOW_DAYS = 49;
 const LEFT_OUT_DAYS = 7;
 /** With fewer than this in the window, older weighings count too, and then those of the last week. */
 const SETTLED_COUNT = 8;
@@ -30,7 +30,7 @@ export function chickUsual(past: PastWeighing[]): Usual {
 
 /**
  * A new bird's first weighings may have been slips, or taken after a meal. They give way to a level run,
- * unless that run is 10% to a third lower, which is what a sick bird looks like.
+ * unless that run is 8% to a third away, which is what a sick bird looks like.
  */
 function levelAfterFalseStart(past: PastWeighing[], usual: Tenths): Tenths | null {
     if (past.length <= SETTLED_COUNT) return null;

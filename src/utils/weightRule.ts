@@ -1,7 +1,6 @@
 import type { Day, Tenths, TenthsRange } from '@/types/diary';
 import type { JudgedWeighing, Weighing, WeightProfile, WeightWarning } from '@/types/warnings';
 
-import { mean } from './averages';
 import { dayNumber } from './days';
 import { adultUsual, chickUsual, fixedUsual, type PastWeighing } from './usualWeight';
 
@@ -11,13 +10,14 @@ export const JUDGE_LOOKBACK = 100;
 const SUDDEN_DAYS = 7;
 const STALLED_DAYS = 3;
 /** Nearer to its usual weight than this, a bird is not under it. */
-const UNDER_PERCENT = 2;
-/** How far under the usual weight the last few weighings must be, on average, for a watch. */
-const WATCH_STEPS = [
-    { weighings: 1, percent: 5 },
-    { weighings: 2, percent: 4.25 },
-    { weighings: 5, percent: 3.5 },
-];
+const UNDER_PERCENT = 3;
+/** A step is reached when that many weighings running are each that far under the usual weight. */
+const UNDER_STEPS = [
+    { level: 'vet', weighings: 1, percent: 10 },
+    { level: 'vet', weighings: 3, percent: 5 },
+    { level: 'watch', weighings: 1, percent: 4.75 },
+    { level: 'watch', weighings: 5, percent: UNDER_PERCENT },
+] as const;
 
 export function weightChange(previous: Tenths, current: Tenths): { tenths: number; percent: number } {
     return { tenths: current - previous, percent: ((current - previous) * 100) / previous };
@@ -50,19 +50,16 @@ function underUsual(now: PastWeighing, past: PastWeighing[]): WeightWarning | nu
     const under = (tenths: Tenths): number => -weightChange(usual, tenths).percent;
     if (under(now.tenths) < UNDER_PERCENT) return null;
 
-    // Clamped, so that one meal cannot hide a loss and one slip cannot make one.
-    const recent = [...past.slice(-4), now].map(({ tenths }) => Math.min(Math.max(under(tenths), 0), 6));
-    // On a second weighing the usual weight is the first, so the 10% rule's own boundary holds.
-    const isFarUnder = past.length === 1 ? under(now.tenths) > 10 : under(now.tenths) >= 10;
-    const staysUnder = recent.length >= 3 && Math.min(...recent.slice(-3)) >= 5;
-    const isSlipping = WATCH_STEPS.some(
-        ({ weighings, percent }) => recent.length >= weighings && mean(recent.slice(-weighings)) >= percent,
+    const recent = [...past.slice(-4), now].map(({ tenths }) => under(tenths));
+    const step = UNDER_STEPS.find(
+        ({ weighings, percent }) => recent.length >= weighings && Math.min(...recent.slice(-weighings)) >= percent,
     );
-    if (!isSlipping) return null;
-
     const ongoing = past.at(-1)?.warning;
+    if (!step && ongoing?.kind !== 'underUsual') return null;
+    // On a second weighing the usual weight is the first, so the 10% rule's own boundary holds.
+    const isOnBoundary = past.length === 1 && under(now.tenths) === 10;
     return {
-        level: isFarUnder || staysUnder ? 'vet' : 'watch',
+        level: step && !isOnBoundary ? step.level : 'watch',
         kind: 'underUsual',
         referenceTenths: usual,
         since:
@@ -86,6 +83,8 @@ function stalledGrowth(now: PastWeighing, past: PastWeighing[], adultRange: Tent
     if (!adultRange || now.tenths >= adultRange.min) return null;
     const before = past.filter(({ day }) => now.day - day >= STALLED_DAYS).at(-1);
     if (!before || now.tenths > before.tenths) return null;
+    const ongoing = past.at(-1)?.warning;
+    if (ongoing?.kind === 'notGaining' && now.tenths <= ongoing.referenceTenths) return ongoing;
     return { level: 'watch', kind: 'notGaining', referenceTenths: before.tenths, since: before.date };
 }
 
