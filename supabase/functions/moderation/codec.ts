@@ -1,0 +1,45 @@
+import decode, { init as initDecoder } from '@jsquash/jpeg/decode';
+import encode, { init as initEncoder } from '@jsquash/jpeg/encode';
+import { readAsset } from './assets.ts';
+import { centreSquare, resize, type Picture } from './picture.ts';
+
+/** Keeps a page of 24 under 1 MB whatever the photos show. */
+const MAX_THUMBNAIL_BYTES = 40_000;
+/** Tried in turn. The last one fits even pure noise. */
+const THUMBNAIL_STEPS = [
+    { edge: 440, quality: 70 },
+    { edge: 360, quality: 50 },
+    { edge: 240, quality: 40 },
+];
+
+async function compile(name: string): Promise<WebAssembly.Module> {
+    return WebAssembly.compile(await readAsset(name));
+}
+
+/** Null if the file is damaged. */
+export async function decodeJpeg(jpeg: Uint8Array<ArrayBuffer>): Promise<Picture | null> {
+    let damaged = false;
+    const options = {
+        module: await compile('mozjpeg_dec.wasm'),
+        // The decoder paints missing data grey and only prints a warning. Padding between segments is harmless.
+        printErr(warning: string): void {
+            damaged ||= !warning.includes('extraneous bytes');
+        },
+    };
+    // A fresh instance for each photo, because a failed decode leaves its memory in use.
+    await initDecoder(options);
+    const picture = await decode(jpeg.buffer).catch((error: unknown) => {
+        if (damaged) return null;
+        throw error;
+    });
+    return damaged ? null : picture;
+}
+
+export async function makeThumbnail(picture: Picture): Promise<Uint8Array> {
+    await initEncoder({ module: await compile('mozjpeg_enc.wasm') });
+    for (const { edge, quality } of THUMBNAIL_STEPS) {
+        const jpeg = await encode(resize(picture, edge, edge, centreSquare(picture)), { quality, progressive: false });
+        if (jpeg.byteLength <= MAX_THUMBNAIL_BYTES) return new Uint8Array(jpeg);
+    }
+    throw new Error('No thumbnail was small enough');
+}
