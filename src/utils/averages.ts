@@ -15,3 +15,10 @@ export function median(values: number[]): number {
 export function trimmedMean(values: number[]): number {
     return meanWithout(values, Math.round(values.length / 5));
 }
+
+export function extentOf(values: number[]): { min: number; max: number } {
+    return {
+        min: values.reduce((least, value) => Math.min(least, value), Infinity),
+        max: values.reduce((most, value) => Math.max(most, value), -Infinity),
+    };
+}

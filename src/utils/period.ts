@@ -1,0 +1,34 @@
+import type { ChartDay, Period } from '@/types/charts';
+import type { DayRange, Tenths, TenthsRange } from '@/types/diary';
+import type { Weighing } from '@/types/warnings';
+
+import { extentOf } from './averages';
+import { shiftDay } from './days';
+import { weightChange } from './weightRule';
+
+const SHORTEST_DAYS = 7;
+
+export interface WeightTrend extends TenthsRange {
+    first: Weighing;
+    last: Weighing;
+    change: ReturnType<typeof weightChange>;
+}
+
+export function isWeighed<Logged extends ChartDay>(day: Logged): day is Logged & { weightTenths: Tenths } {
+    return day.weightTenths !== null;
+}
+
+/** Null with fewer than two weights. */
+export function weightTrendOf(days: ChartDay[]): WeightTrend | null {
+    const weighings = days.filter(isWeighed).map(({ date, weightTenths }) => ({ date, tenths: weightTenths }));
+    const [first, last] = [weighings[0], weighings.at(-1)];
+    if (!first || !last || first === last) return null;
+    return { first, last, change: weightChange(first.tenths, last.tenths), ...extentOf(weighings.map(({ tenths }) => tenths)) };
+}
+
+/** The range without the empty stretch before its first entry, down to a week. */
+export function loggedRangeOf({ range, days }: Period): DayRange {
+    const weekBefore = shiftDay(range.to, -SHORTEST_DAYS);
+    const from = days[0] && days[0].date < weekBefore ? days[0].date : weekBefore;
+    return { from: from > range.from ? from : range.from, to: range.to };
+}
