@@ -39,6 +39,8 @@ export interface BirdDetails {
     /** A name inside the photo folder, never a full address: iOS moves that folder on update. */
     avatarFile: string | null;
     growing: boolean;
+    /** The last day that it counted as growing, once the keeper has said it is grown. */
+    grownOn: Day | null;
     archived: boolean;
     /** Oldest first, one per day at most. */
     chosenUsuals: ChosenUsual[];

@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { enableScreens } from 'react-native-screens';
+
+import { App } from './App';
+
+void preventAutoHideAsync();
+// Already so on phones. In a browser it takes hidden tabs out of the keyboard's way.
+enableScreens();
+registerRootComponent(App);

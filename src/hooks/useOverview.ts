@@ -1,0 +1,19 @@
+import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+
+import { useToday } from '@/context/TodayContext';
+import { loadFlockOverviews, loadOverview, type Overview } from '@/services/diary/overview';
+import type { Day } from '@/types/diary';
+
+import { DIARY_KEY } from './queryClient';
+
+export const overviewKey = (birdId: string, today: Day): QueryKey => [DIARY_KEY, 'overview', birdId, today];
+
+export function useOverview(birdId: string): UseQueryResult<Overview | null> {
+    const today = useToday();
+    return useQuery({ queryKey: overviewKey(birdId, today), queryFn: () => loadOverview(birdId, today) });
+}
+
+export function useFlockOverviews(): UseQueryResult<Overview[]> {
+    const today = useToday();
+    return useQuery({ queryKey: [DIARY_KEY, 'flock', today], queryFn: () => loadFlockOverviews(today) });
+}

@@ -1,0 +1,15 @@
+import type { ComponentType } from 'react';
+
+import { DiaryScreen } from '@/screens/diary/DiaryScreen';
+import type { StackProps, StackRoutes, TabRoutes } from '@/types/routes';
+
+import { guardedScreen } from './guardedScreen';
+
+// Only what logging a bird needs is loaded at start.
+
+/** In the tab bar's order. */
+export const TAB_SCREENS: { [Route in keyof TabRoutes]?: ComponentType } = {
+    Diary: guardedScreen(DiaryScreen),
+};
+
+export const STACK_SCREENS: { [Route in keyof StackRoutes]?: ComponentType<StackProps<Route>> } = {};

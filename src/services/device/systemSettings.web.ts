@@ -1,0 +1,4 @@
+/** A page cannot open its browser's settings. */
+export function openSystemSettings(): Promise<boolean> {
+    return Promise.resolve(false);
+}

@@ -1,0 +1,21 @@
+import { randomUUID } from 'expo-crypto';
+
+import { PHOTO_LONG_EDGE, THUMBNAIL_LONG_EDGE } from '@/constants/limits';
+import { encodeJpeg } from '@/services/device/jpegEncoder';
+import { keepPhotoFile } from '@/services/device/photoFolder';
+import type { Photo } from '@/types/diary';
+import { thumbnailOf } from '@/utils/photoNames';
+
+import { announceFiles } from './looseFiles';
+
+/** Copies a picked picture out of the system's cache into the app's own folder, with a thumbnail. */
+export async function takeInPhoto(pickedUri: string): Promise<Photo> {
+    const id = randomUUID();
+    const file = `${id}.jpg`;
+    const picture = await encodeJpeg(pickedUri, PHOTO_LONG_EDGE);
+    const thumbnail = await encodeJpeg(picture, THUMBNAIL_LONG_EDGE);
+    await announceFiles([file]);
+    await keepPhotoFile(picture, file);
+    await keepPhotoFile(thumbnail, thumbnailOf(file));
+    return { id, file, takenAt: new Date().toISOString(), shared: false };
+}

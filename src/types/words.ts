@@ -1,0 +1,43 @@
+import type { Locale } from 'date-fns';
+
+import type { Language } from '@/constants/languages';
+import type { ENGLISH } from '@/locales/en';
+
+import type { Day, Tenths } from './diary';
+
+/** The dotted path of every string, or set of plural forms, in a language file. */
+export type KeysOf<Texts> = {
+    [Key in keyof Texts & string]: Texts[Key] extends string | { one: string; other: string }
+        ? Key
+        : `${Key}.${KeysOf<Texts[Key]>}`;
+}[keyof Texts & string];
+
+export type TextKey = KeysOf<typeof ENGLISH>;
+export type TextValues = Record<string, string | number>;
+export type Translate<Key extends string = TextKey> = (key: Key, values?: TextValues) => string;
+
+/** `short` (3 May) and `weekday` (Sun 3 May) gain the year outside the current one. */
+export type DayStyle = 'short' | 'weekday' | 'full' | 'month';
+
+export interface LanguagePack {
+    language: Language;
+    texts: object;
+    dateLocale: Locale;
+}
+
+/** Everything that turns a value into text for the keeper. */
+export interface Words {
+    language: Language;
+    dateLocale: Locale;
+    t: Translate;
+    number: (value: number, decimals?: number) => string;
+    /** In the keeper's display unit. */
+    weight: (tenths: Tenths) => string;
+    /** Always grams, with tenths. */
+    grams: (tenths: Tenths) => string;
+    signedGrams: (tenths: Tenths) => string;
+    percent: (percent: number) => string;
+    signedPercent: (percent: number) => string;
+    day: (day: Day, style?: DayStyle) => string;
+    list: (items: string[]) => string;
+}

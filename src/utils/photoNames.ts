@@ -1,0 +1,3 @@
+export function thumbnailOf(file: string): string {
+    return `thumb-${file}`;
+}

@@ -1,0 +1,59 @@
+import { format } from 'date-fns/format';
+
+import { RIGHT_TO_LEFT_LANGUAGES } from '@/constants/languages';
+import { ENGLISH } from '@/locales/en';
+import type { Day, Tenths } from '@/types/diary';
+import type { WeightUnit } from '@/types/settings';
+import type { DayStyle, LanguagePack, TextKey, Words } from '@/types/words';
+
+import { dateOf } from './days';
+import { createTranslator } from './translator';
+
+export function createWords({ language, texts, dateLocale }: LanguagePack, unit: WeightUnit, today: Day): Words {
+    const t = createTranslator<TextKey>(language, texts, ENGLISH);
+    const formats: Intl.NumberFormat[] = [];
+
+    // No grouping: `1.250 g` reads as a gram and a quarter to half the world.
+    const number = (value: number, decimals = 0): string =>
+        (formats[decimals] ??= new Intl.NumberFormat(`${language}-u-nu-latn`, {
+            minimumFractionDigits: decimals,
+            maximumFractionDigits: decimals,
+            useGrouping: false,
+        })).format(value);
+
+    const signed = (value: number): string => {
+        const sign = Math.abs(value) < 0.05 ? '±' : value < 0 ? '−' : '+';
+        const text = sign + number(Math.abs(value), 1);
+        // Isolated left to right, so that the sign stays on its number.
+        return RIGHT_TO_LEFT_LANGUAGES.includes(language) ? `\u2066${text}\u2069` : text;
+    };
+
+    const grams = (tenths: Tenths): string => t('units.grams', { value: number(tenths / 10, 1) });
+
+    const weight = (tenths: Tenths): string => {
+        const wholeGrams = Math.round(tenths / 10);
+        if (unit === 'g') return grams(tenths);
+        if (wholeGrams >= 1000) return t('units.kilograms', { value: number(Math.round(tenths / 100) / 100, 2) });
+        if (unit === 'kg') return t('units.kilograms', { value: number(wholeGrams / 1000, 3) });
+        return t('units.grams', { value: number(wholeGrams) });
+    };
+
+    const day = (shown: Day, style: DayStyle = 'short'): string => {
+        const needsYear = style !== 'month' && shown.slice(0, 4) !== today.slice(0, 4);
+        return format(dateOf(shown), t(`formats.${needsYear ? 'full' : style}`), { locale: dateLocale });
+    };
+
+    return {
+        language,
+        dateLocale,
+        t,
+        number,
+        grams,
+        weight,
+        day,
+        signedGrams: (tenths) => t('units.grams', { value: signed(tenths / 10) }),
+        percent: (percent) => t('units.percent', { value: number(percent, 1) }),
+        signedPercent: (percent) => t('units.percent', { value: signed(percent) }),
+        list: (items) => items.join(t('formats.listSeparator')),
+    };
+}
