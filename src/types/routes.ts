@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SpeciesId } from '@/constants/species';
 
 import type { Day } from './diary';
+import type { PickedFile } from './files';
 
 export type GuideTopic = 'weight' | 'body' | 'diet' | 'vet';
 
@@ -23,6 +24,7 @@ export type StackRoutes = {
     Flock: undefined;
     History: { birdId: string };
     Export: { birdId?: string } | undefined;
+    Import: { file: PickedFile };
     VetSummary: { birdId: string; from: Day; to: Day };
     Species: { speciesId: SpeciesId };
     Article: { topic: GuideTopic };

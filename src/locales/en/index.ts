@@ -1,11 +1,13 @@
 import common from './common.json';
 import diary from './diary.json';
+import files from './files.json';
 import species from './species.json';
 import warnings from './warnings.json';
 
 export const ENGLISH = {
     ...common,
     ...diary,
+    ...files,
     ...species,
     ...warnings,
 };

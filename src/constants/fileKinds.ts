@@ -1,0 +1,6 @@
+/** Keyed by the file name's ending. */
+export const FILE_KINDS = {
+    csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+    pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
+    zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
+} as const;
