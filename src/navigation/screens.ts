@@ -3,13 +3,16 @@ import type { ComponentType } from 'react';
 import { DiaryScreen } from '@/screens/diary/DiaryScreen';
 import type { StackProps, StackRoutes, TabRoutes } from '@/types/routes';
 
-import { guardedScreen } from './guardedScreen';
+import { guardedScreen, lazyScreen } from './guardedScreen';
 
 // Only what logging a bird needs is loaded at start.
 
 /** In the tab bar's order. */
 export const TAB_SCREENS: { [Route in keyof TabRoutes]?: ComponentType } = {
     Diary: guardedScreen(DiaryScreen),
+    Charts: lazyScreen(() => import('./chartScreens').then((m) => m.ChartsScreen)),
 };
 
-export const STACK_SCREENS: { [Route in keyof StackRoutes]?: ComponentType<StackProps<Route>> } = {};
+export const STACK_SCREENS: { [Route in keyof StackRoutes]?: ComponentType<StackProps<Route>> } = {
+    VetSummary: lazyScreen(() => import('./chartScreens').then((m) => m.VetSummaryScreen)),
+};

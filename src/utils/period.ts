@@ -1,5 +1,5 @@
 import type { ChartDay, Period } from '@/types/charts';
-import type { DayRange, Tenths, TenthsRange } from '@/types/diary';
+import type { Tenths, TenthsRange } from '@/types/diary';
 import type { Weighing } from '@/types/warnings';
 
 import { extentOf } from './averages';
@@ -23,12 +23,18 @@ export function weightTrendOf(days: ChartDay[]): WeightTrend | null {
     const weighings = days.filter(isWeighed).map(({ date, weightTenths }) => ({ date, tenths: weightTenths }));
     const [first, last] = [weighings[0], weighings.at(-1)];
     if (!first || !last || first === last) return null;
-    return { first, last, change: weightChange(first.tenths, last.tenths), ...extentOf(weighings.map(({ tenths }) => tenths)) };
+    return {
+        first,
+        last,
+        change: weightChange(first.tenths, last.tenths),
+        ...extentOf(weighings.map(({ tenths }) => tenths)),
+    };
 }
 
-/** The range without the empty stretch before its first entry, down to a week. */
-export function loggedRangeOf({ range, days }: Period): DayRange {
+/** The period without the empty stretch before its first entry, down to a week. */
+export function fromFirstEntry<Whole extends Period>(period: Whole): Whole {
+    const { range, days } = period;
     const weekBefore = shiftDay(range.to, -SHORTEST_DAYS);
     const from = days[0] && days[0].date < weekBefore ? days[0].date : weekBefore;
-    return { from: from > range.from ? from : range.from, to: range.to };
+    return from > range.from ? { ...period, range: { from, to: range.to } } : period;
 }

@@ -1,3 +1,4 @@
+import charts from './charts.json';
 import common from './common.json';
 import diary from './diary.json';
 import files from './files.json';
@@ -5,6 +6,7 @@ import species from './species.json';
 import warnings from './warnings.json';
 
 export const ENGLISH = {
+    ...charts,
     ...common,
     ...diary,
     ...files,

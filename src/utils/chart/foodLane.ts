@@ -23,5 +23,9 @@ export function foodLaneOf(axis: TimeAxis, height: number): Lane | null {
         return boxPath({ from: from + margin, to: to - margin }, top, floor, (to - from) / 8);
     });
     const rules = [HEADROOM, floor].map((y) => linePath([0, axis.width].map((x) => ({ x, y }))));
-    return { height, shapes: [...shapeOf('grid', rules), ...shapeOf('food', paths)], ticks: [{ tenths: most, y: HEADROOM }] };
+    return {
+        height,
+        shapes: [...shapeOf('grid', rules), ...shapeOf('food', paths)],
+        ticks: [{ tenths: most, y: HEADROOM }],
+    };
 }

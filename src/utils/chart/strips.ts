@@ -29,7 +29,12 @@ export interface Strip {
 }
 
 const ROW_KINDS: Record<StripName, RowKind[]> = {
-    condition: CONDITIONS.map((id) => ({ id, label: `condition.${id}`, paint: id, isOn: (day) => day.condition === id })),
+    condition: CONDITIONS.map((id) => ({
+        id,
+        label: `condition.${id}`,
+        paint: id,
+        isOn: (day) => day.condition === id,
+    })),
     song: [...SONG_LEVELS].reverse().map((id) => ({
         id,
         label: `song.${id}`,
@@ -38,7 +43,12 @@ const ROW_KINDS: Record<StripName, RowKind[]> = {
     })),
     events: [
         { id: 'signs', label: 'common.signs', paint: 'poor', isOn: (day) => day.signs.length > 0 },
-        ...LIFE_EVENTS.map((id): RowKind => ({ id, label: `events.${id}.name`, paint: 'event', isOn: (day) => day.events.includes(id) })),
+        ...LIFE_EVENTS.map((id): RowKind => ({
+            id,
+            label: `events.${id}.name`,
+            paint: 'event',
+            isOn: (day) => day.events.includes(id),
+        })),
     ],
 };
 

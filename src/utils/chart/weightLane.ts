@@ -31,12 +31,18 @@ interface Knot extends Point {
 }
 
 function warnedShapes(axis: TimeAxis, level: 'watch' | 'vet', height: number): { wash: Shape[]; flags: Shape[] } {
-    const spans = spansOf(axis, axis.days.filter(({ warning }) => warning?.level === level));
+    const spans = spansOf(
+        axis,
+        axis.days.filter(({ warning }) => warning?.level === level),
+    );
     const flags = runsOf(spans, (before, after) => after.from - before.to < FLAG_RADIUS * 2).map((crowd) =>
         trianglePath({ x: mean(crowd.flatMap(({ from, to }) => [from, to])), y: HEADROOM / 2 }, FLAG_RADIUS),
     );
     return {
-        wash: shapeOf(`${level}Wash`, spans.map((span) => boxPath(span, HEADROOM, height))),
+        wash: shapeOf(
+            `${level}Wash`,
+            spans.map((span) => boxPath(span, HEADROOM, height)),
+        ),
         flags: shapeOf(level, flags),
     };
 }
@@ -44,7 +50,10 @@ function warnedShapes(axis: TimeAxis, level: 'watch' | 'vet', height: number): {
 function lineShapes(knots: Knot[], isMerged: boolean): Shape[] {
     const runs = unbrokenRuns(knots);
     const spreadOf = (run: Knot[]): string =>
-        linePath([...run.map(({ x, highY }) => ({ x, y: highY })), ...run.map(({ x, lowY }) => ({ x, y: lowY })).reverse()]) + 'Z';
+        linePath([
+            ...run.map(({ x, highY }) => ({ x, y: highY })),
+            ...run.map(({ x, lowY }) => ({ x, y: lowY })).reverse(),
+        ]) + 'Z';
     const gaps = runs.map((run, index) => linePath([...(runs[index - 1]?.slice(-1) ?? []), run[0]]));
     const lines = runs.map(linePath);
     return [
@@ -74,7 +83,10 @@ export function weightLaneOf(axis: TimeAxis, band: TenthsRange | null, height: n
     const weighed = axis.days.filter(isWeighed);
     if (weighed.length < 2) return null;
 
-    const domain = weightDomain(weighed.flatMap((day) => [day.weightTenths, day.usualTenths ?? day.weightTenths]), band);
+    const domain = weightDomain(
+        weighed.flatMap((day) => [day.weightTenths, day.usualTenths ?? day.weightTenths]),
+        band,
+    );
     const yOf = (tenths: Tenths): number => {
         const share = (tenths - domain.min) / (domain.max - domain.min);
         return height - Math.min(Math.max(share, 0), 1) * (height - HEADROOM);
@@ -86,7 +98,15 @@ export function weightLaneOf(axis: TimeAxis, band: TenthsRange | null, height: n
         const { min, max } = extentOf(weights);
         const { column, usualTenths, warning } = days.at(-1) ?? days[0];
         const usualY = usualTenths === null ? null : yOf(usualTenths);
-        return { x: mean(days.map(({ x }) => x)), y: yOf(median(weights)), lowY: yOf(min), highY: yOf(max), column, usualY, warning };
+        return {
+            x: mean(days.map(({ x }) => x)),
+            y: yOf(median(weights)),
+            lowY: yOf(min),
+            highY: yOf(max),
+            column,
+            usualY,
+            warning,
+        };
     });
 
     const ticks = roundWeightsIn(domain).map((tenths) => ({ tenths, y: yOf(tenths) }));

@@ -1,0 +1,30 @@
+import { memo, type ReactNode } from 'react';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+
+import type { Shape } from '@/types/charts';
+import type { Paints } from '@/utils/chart/paints';
+import type { Dot } from '@/utils/chart/weightLane';
+
+interface DrawingProps {
+    width: number;
+    height: number;
+    shapes: Shape[];
+    dots?: Dot[];
+    paints: Paints;
+}
+
+/** Memoised, so that a finger moving over the chart redraws none of it. */
+export const Drawing = memo(function Drawing({ width, height, shapes, dots, paints }: DrawingProps): ReactNode {
+    return (
+        <Svg width={width} height={height}>
+            <G strokeLinecap="round" strokeLinejoin="round">
+                {shapes.map(({ paint, path }, index) => (
+                    <Path key={index} d={path} {...paints[paint]} />
+                ))}
+                {dots?.map(({ x, y, radius, paint }, index) => (
+                    <Circle key={index} cx={x} cy={y} r={radius} {...paints[paint]} testID="chart-point" />
+                ))}
+            </G>
+        </Svg>
+    );
+});
