@@ -11,6 +11,7 @@ import { guardedScreen, lazyScreen } from './guardedScreen';
 export const TAB_SCREENS: { [Route in keyof TabRoutes]?: ComponentType } = {
     Diary: guardedScreen(DiaryScreen),
     Charts: lazyScreen(() => import('./chartScreens').then((m) => m.ChartsScreen)),
+    Settings: lazyScreen(() => import('@/screens/settings/SettingsScreen').then((m) => m.SettingsScreen)),
 };
 
 export const STACK_SCREENS: { [Route in keyof StackRoutes]?: ComponentType<StackProps<Route>> } = {

@@ -2,6 +2,7 @@ import charts from './charts.json';
 import common from './common.json';
 import diary from './diary.json';
 import files from './files.json';
+import settings from './settings.json';
 import species from './species.json';
 import warnings from './warnings.json';
 
@@ -10,6 +11,7 @@ export const ENGLISH = {
     ...common,
     ...diary,
     ...files,
+    ...settings,
     ...species,
     ...warnings,
 };
