@@ -33,7 +33,8 @@ svg { display: block; width: 100%; direction: ltr; font-size: 10px; overflow: vi
 text { unicode-bidi: plaintext }
 main { columns: 2; column-gap: 24px }
 section { break-inside: avoid; padding-top: 8px }
-h2 { font-size: 13px; border-bottom: 1px solid; margin-bottom: 3px }
+.crowded { columns: 3; font-size: 10px; line-height: 1.25 }
+h2 { font-size: 1.1em; border-bottom: 1px solid; margin-bottom: 3px }
 section b { margin-inline-end: 4px }
 #notes { column-span: all }
 footer { margin-top: 10px; font-size: 10px }

@@ -30,6 +30,7 @@ export function describeReason(reason: VerdictReason, bird: NamedBird, words: Wo
 }
 
 export function describeAdvice({ level, reasons: [reason] }: Verdict, words: Words): string {
-    if (level !== 'watch' || reason?.kind !== 'weight') return words.t(`warnings.advice.${level}`);
-    return words.t(reason.warning.kind === 'overUsual' ? 'warnings.advice.gain' : 'warnings.advice.weighAgain');
+    const lone = level === 'watch' && reason?.kind === 'weight' ? reason.warning.kind : null;
+    if (lone === 'underUsual') return words.t('warnings.advice.weighAgain');
+    return words.t(lone === 'overUsual' ? 'warnings.advice.gain' : `warnings.advice.${level}`);
 }

@@ -3,6 +3,7 @@ import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { LIFE_EVENTS, SIGNS } from '@/constants/health';
 import type { ChartDay, VetRecord } from '@/types/charts';
 import type { Bird, Day } from '@/types/diary';
+import type { VerdictReason } from '@/types/warnings';
 import type { Words } from '@/types/words';
 
 import { dateOf, daysBetween } from './days';
@@ -57,6 +58,17 @@ function tally(term: string, days: ChartDay[], { t, day }: Words): SummaryLine[]
     return days[0] ? [{ term, text: t('summary.days', { count: days.length, day: day(days[0].date) }) }] : [];
 }
 
+/** The signs that still count share one line. */
+function warningLines(reasons: VerdictReason[], bird: Bird, words: Words): SummaryLine[] {
+    const signs = reasons.flatMap((reason) => (reason.kind === 'sign' ? [words.t(`signs.${reason.sign}.name`)] : []));
+    return [
+        ...(signs.length ? [{ term: words.t('common.signs'), text: words.list(signs) }] : []),
+        ...reasons
+            .filter(({ kind }) => kind !== 'sign')
+            .map((reason) => ({ text: describeReason(reason, bird, words) })),
+    ];
+}
+
 function shortened(note: string): string {
     const characters = [...note.trim().replace(/\s+/g, ' ')];
     return characters.slice(0, MOST_NOTE_CHARACTERS).join('') + (characters.length > MOST_NOTE_CHARACTERS ? '…' : '');
@@ -80,9 +92,13 @@ export function vetSummaryOf(bird: Bird, record: VetRecord, words: Words): VetSu
             words,
         ),
     );
-    const warnings = verdict?.reasons.map((reason) => ({ text: describeReason(reason, bird, words) })) ?? [];
+
     const sections: SummarySection[] = [
-        { id: 'warnings', title: t('summary.warningsOn', { day: day(range.to) }), lines: warnings },
+        {
+            id: 'warnings',
+            title: t('summary.warningsOn', { day: day(range.to) }),
+            lines: warningLines(verdict?.reasons ?? [], bird, words),
+        },
         { id: 'signs', title: t('common.signs'), lines: signs.length ? signs : [{ text: t('common.notLogged') }] },
         { id: 'daily', title: t('summary.daily'), lines: [...food, ...condition, ...song].map((text) => ({ text })) },
         { id: 'events', title: t('common.events'), lines: events },

@@ -4,7 +4,7 @@ import type { Condition, LifeEvent, SongLevel } from '@/types/diary';
 import type { TextKey } from '@/types/words';
 
 import { boxPath, linePath, shapeOf } from './paths';
-import { spansOf, type TimeAxis } from './timeAxis';
+import { inColumns, spansOf, type PlacedDay, type TimeAxis } from './timeAxis';
 
 export const STRIP_ROW_HEIGHT = 16;
 const MARK_RADIUS = 5;
@@ -52,19 +52,31 @@ const ROW_KINDS: Record<StripName, RowKind[]> = {
     ],
 };
 
+function runPaths(axis: TimeAxis, days: PlacedDay[], y: number): string[] {
+    return spansOf(axis, days).map(({ from, to }) => {
+        const margin = Math.min(0, (to - from - NARROWEST_MARK) / 2);
+        return boxPath({ from: from + margin, to: to - margin }, y - MARK_RADIUS, y + MARK_RADIUS, MARK_RADIUS);
+    });
+}
+
+/** A column of weeks holds some of every value, so its mark is as thick as its share of the days. */
+function sharePaths(axis: TimeAxis, days: PlacedDay[], y: number): string[] {
+    return inColumns(days).map((column) => {
+        const { from, to } = axis.spanOf(column[0].column);
+        const margin = (to - from) / 8;
+        const reach = 1 + (MARK_RADIUS * column.length) / axis.daysPerColumn;
+        return boxPath({ from: from + margin, to: to - margin }, y - reach, y + reach, 1);
+    });
+}
+
 function stripOf(axis: TimeAxis, name: StripName): Strip {
     const rows = ROW_KINDS[name]
         .map((kind) => ({ ...kind, days: axis.days.filter(kind.isOn) }))
         .filter(({ days }) => name !== 'events' || days.length)
         .map((row, index) => ({ ...row, y: (index + 0.5) * STRIP_ROW_HEIGHT, count: row.days.length }));
     const tracks = rows.map(({ y }) => linePath([2, axis.width - 2].map((x) => ({ x, y }))));
-    const marks = rows.flatMap(({ paint, days, y }) => {
-        const paths = spansOf(axis, days).map(({ from, to }) => {
-            const margin = Math.min(0, (to - from - NARROWEST_MARK) / 2);
-            return boxPath({ from: from + margin, to: to - margin }, y - MARK_RADIUS, y + MARK_RADIUS, MARK_RADIUS);
-        });
-        return shapeOf(paint, paths);
-    });
+    const draw = axis.daysPerColumn > 1 && name !== 'events' ? sharePaths : runPaths;
+    const marks = rows.flatMap(({ paint, days, y }) => shapeOf(paint, draw(axis, days, y)));
     return { name, rows, height: rows.length * STRIP_ROW_HEIGHT, shapes: [...shapeOf('track', tracks), ...marks] };
 }
 

@@ -18,6 +18,7 @@ export interface PlacedDay extends ChartDay {
 /** Time runs left to right in every language. */
 export interface TimeAxis {
     width: number;
+    daysPerColumn: number;
     days: PlacedDay[];
     ticks: { date: Day; x: number }[];
     spanOf: (column: number) => Span;
@@ -35,6 +36,7 @@ export function timeAxisOf({ range, days }: Period, width: number, tickCount: nu
     const shownTicks = Math.min(tickCount, dayCount);
     return {
         width,
+        daysPerColumn,
         days: days.map((day) => {
             const offset = dayNumber(day.date) - first;
             return { ...day, x: xOf(offset + 0.5), column: Math.floor((offset + shortfall) / daysPerColumn) };

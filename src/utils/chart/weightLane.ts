@@ -4,7 +4,7 @@ import { extentOf, mean, median } from '@/utils/averages';
 import { isWeighed } from '@/utils/period';
 
 import { boxPath, linePath, runsOf, shapeOf, trianglePath } from './paths';
-import { inColumns, MOST_DRAWN_DAYS, spansOf, unbrokenRuns, type PlacedDay, type TimeAxis } from './timeAxis';
+import { MOST_DRAWN_DAYS, spansOf, unbrokenRuns, type PlacedDay, type TimeAxis } from './timeAxis';
 import { roundWeightsIn, weightDomain } from './weightScale';
 
 const FLAG_RADIUS = 5;
@@ -93,7 +93,12 @@ export function weightLaneOf(axis: TimeAxis, band: TenthsRange | null, height: n
     };
 
     const isMerged = weighed.length > MOST_DRAWN_DAYS;
-    const knots = (isMerged ? inColumns(weighed) : runsOf(weighed, () => false)).map((days): Knot => {
+    // The line always ends on the latest weight, which a column's median could hide.
+    const groups = runsOf(
+        weighed,
+        (before, after) => isMerged && before.column === after.column && after !== weighed.at(-1),
+    );
+    const knots = groups.map((days): Knot => {
         const weights = days.map(({ weightTenths }) => weightTenths);
         const { min, max } = extentOf(weights);
         const { column, usualTenths, warning } = days.at(-1) ?? days[0];

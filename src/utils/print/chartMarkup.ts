@@ -78,11 +78,12 @@ export function chartMarkup(period: Period, band: TenthsRange | null, words: Wor
     );
 
     return lanes.flatMap(({ topic, height, shapes, labels }, index) => [
-        rowMarkup(LINE_HEIGHT, [
-            textMarkup(words.t(`common.${topic}`), -LABEL_WIDTH, LINE_HEIGHT / 2, 'start', 'bold'),
-            ...(topic === 'weight' ? legend : []),
+        ...(topic === 'weight' ? [rowMarkup(LINE_HEIGHT, legend)] : []),
+        rowMarkup(height, [
+            textMarkup(words.t(`common.${topic}`), -LABEL_WIDTH, -2, 'start', 'bold'),
+            ...shapes.map(drawn),
+            ...labels.map(({ y, text }) => textMarkup(text, -6, y, 'end')),
         ]),
-        rowMarkup(height, [...shapes.map(drawn), ...labels.map(({ y, text }) => textMarkup(text, -6, y, 'end'))]),
-        ...(topic === 'weight' || index === lanes.length - 1 ? [dates] : []),
+        topic === 'weight' || index === lanes.length - 1 ? dates : rowMarkup(LINE_HEIGHT / 2, []),
     ]);
 }

@@ -10,6 +10,10 @@ import { vetSummaryOf, type SummarySection } from '@/utils/vetSummary';
 import { chartMarkup } from './chartMarkup';
 import { html, type Markup } from './markup';
 
+/** With more lines than this in its two columns, the text is set smaller to stay on one page. */
+const ROOMY_LINES = 26;
+const LINE_CHARACTERS = 55;
+
 function figureMarkup({ label, value, detail = '' }: Figure): Markup {
     return html`<p>${label}<br /><b>${value}</b> ${detail}</p>`;
 }
@@ -32,6 +36,9 @@ export function summaryTitle(bird: Bird, record: VetRecord, { t }: Words): strin
 export function summaryPage(bird: Bird, record: VetRecord, words: Words): string {
     const { t, language } = words;
     const { about, dates, figures, sections } = vetSummaryOf(bird, record, words);
+    const lineCount = sections
+        .flatMap(({ lines }) => lines)
+        .reduce((count, { text }) => count + Math.ceil(text.length / LINE_CHARACTERS), 0);
     return html`<!doctype html>
         <html lang="${language}" dir="${RIGHT_TO_LEFT_LANGUAGES.includes(language) ? 'rtl' : 'ltr'}">
             <head>
@@ -51,7 +58,7 @@ export function summaryPage(bird: Bird, record: VetRecord, words: Words): string
                 </header>
                 <div class="figures">${[...figures, ...trendFigures(record.days, words)].map(figureMarkup)}</div>
                 ${chartMarkup(record, idealBandOf(bird), words)}
-                <main>${sections.map(sectionMarkup)}</main>
+                <main class="${lineCount > ROOMY_LINES ? 'crowded' : ''}">${sections.map(sectionMarkup)}</main>
                 <footer>${t('summary.caveat')}</footer>
             </body>
         </html>`.source;
