@@ -13,6 +13,7 @@ import { TodayProvider } from '@/context/TodayContext';
 import { WordsProvider } from '@/context/WordsContext';
 import { createQueryClient } from '@/hooks/queryClient';
 import { useStartup } from '@/hooks/useStartup';
+import { useUploadRunner } from '@/hooks/useUploadRunner';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { StartupFailureScreen } from '@/screens/startup/StartupFailureScreen';
 import type { Startup } from '@/services/startup';
@@ -56,6 +57,7 @@ function Launch(): ReactNode {
 
 function Shell({ draft }: Pick<Startup, 'draft'>): ReactNode {
     const { dark } = useTheme();
+    useUploadRunner();
     return (
         <Directed>
             <StatusBar style={dark ? 'light' : 'dark'} />

@@ -3,6 +3,7 @@ import common from './common.json';
 import diary from './diary.json';
 import files from './files.json';
 import settings from './settings.json';
+import gallery from './gallery.json';
 import species from './species.json';
 import warnings from './warnings.json';
 
@@ -12,6 +13,7 @@ export const ENGLISH = {
     ...diary,
     ...files,
     ...settings,
+    ...gallery,
     ...species,
     ...warnings,
 };

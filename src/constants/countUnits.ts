@@ -1,0 +1,41 @@
+import type { Language } from './languages';
+
+/**
+ * What follows a shortened count, by the power of ten that it stands for. These are Unicode CLDR's short forms,
+ * listed here because Hermes on iOS has no compact notation.
+ */
+export const COUNT_UNITS: Record<Language, Record<number, string>> = {
+    id: { 3: '\u00a0rb', 6: '\u00a0jt' },
+    ms: { 3: 'K', 6: 'J' },
+    ca: { 3: '\u00a0k', 6: '\u00a0M' },
+    cs: { 3: '\u00a0tis.', 6: '\u00a0mil.' },
+    da: { 3: '\u00a0t', 6: '\u00a0mio.' },
+    de: { 6: '\u00a0Mio.' },
+    en: { 3: 'K', 6: 'M' },
+    es: { 3: '\u00a0mil', 6: '\u00a0M' },
+    fr: { 3: '\u00a0k', 6: '\u00a0M' },
+    hr: { 3: '\u00a0tis.', 6: '\u00a0mil.' },
+    it: { 3: 'K', 6: '\u00a0Mln' },
+    hu: { 3: '\u00a0E', 6: '\u00a0M' },
+    nl: { 3: 'K', 6: '\u00a0mln.' },
+    nb: { 3: 'k', 6: '\u00a0mill.' },
+    pl: { 3: '\u00a0tys.', 6: '\u00a0mln' },
+    pt: { 3: '\u00a0mil', 6: '\u00a0mi' },
+    ro: { 3: '\u00a0K', 6: '\u00a0mil.' },
+    sk: { 3: '\u00a0tis.', 6: '\u00a0mil.' },
+    fi: { 3: '\u00a0t.', 6: '\u00a0milj.' },
+    sv: { 3: '\u00a0tn', 6: '\u00a0mn' },
+    vi: { 3: '\u00a0N', 6: '\u00a0Tr' },
+    tr: { 3: '\u00a0B', 6: '\u00a0Mn' },
+    el: { 3: '\u00a0χιλ.', 6: '\u00a0εκ.' },
+    ru: { 3: '\u00a0тыс.', 6: '\u00a0млн' },
+    uk: { 3: '\u00a0тис.', 6: '\u00a0млн' },
+    he: { 3: 'K\u200f', 6: 'M\u200f' },
+    ar: { 3: '\u00a0ألف', 6: '\u00a0مليون' },
+    hi: { 3: '\u00a0हज़ार', 5: '\u00a0लाख', 7: '\u00a0क॰' },
+    th: { 3: 'K', 6: 'M' },
+    ko: { 3: '천', 4: '만', 8: '억' },
+    ja: { 4: '万', 8: '億' },
+    'zh-Hans': { 4: '万', 8: '亿' },
+    'zh-Hant': { 4: '萬', 8: '億' },
+};

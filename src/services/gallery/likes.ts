@@ -1,0 +1,91 @@
+import { faultCodeOf, GalleryFault } from '@/utils/galleryFault';
+
+import type { GalleryApi } from './api';
+import type { Posts } from './posts';
+
+export interface Likes {
+    /** The keeper's last tap on a post, until the server has answered it. */
+    wishOf: (postId: string) => boolean | undefined;
+    subscribe: (listener: () => void) => () => void;
+    /** Shows at once. If the heart has to be put back, the first tap of the run rejects with the cause. */
+    set: (postId: string, liked: boolean) => Promise<void>;
+    /** Tries again to bring the server into line with hearts that were put back. */
+    settle: () => void;
+    forget: () => void;
+}
+
+export function createLikes(api: Pick<GalleryApi, 'call' | 'nextWish'>, posts: Posts): Likes {
+    const wishes = new Map<string, boolean>();
+    /** Posts with a request whose reply was lost: it may have counted, or may yet. */
+    const doubtful = new Set<string>();
+    const turns = new Map<string, Promise<void>>();
+    const listeners = new Set<() => void>();
+    const announce = (): void => listeners.forEach((listener) => listener());
+
+    /** Keeps one request in flight per post. */
+    function inTurn(postId: string, step: () => Promise<void>): Promise<void> {
+        const turn = (turns.get(postId) ?? Promise.resolve()).then(step, step).finally(() => {
+            if (turns.get(postId) === turn) turns.delete(postId);
+        });
+        turns.set(postId, turn);
+        return turn;
+    }
+
+    async function send(postId: string, liked: boolean): Promise<GalleryFault | null> {
+        try {
+            const reply = await api.call('gallery/set-liked', { postId, liked, wish: api.nextWish() });
+            doubtful.delete(postId);
+            await posts.take([reply]);
+            return reply.liked === liked ? null : new GalleryFault('unavailable');
+        } catch (error) {
+            const code = faultCodeOf(error);
+            if (code === 'unreachable' || code === 'unavailable') doubtful.add(postId);
+            if (code === 'notFound') {
+                doubtful.delete(postId);
+                posts.renew(postId).catch(() => undefined);
+            }
+            return new GalleryFault(code);
+        }
+    }
+
+    /** Sends what the heart shows, which undoes the lost request if it counted and voids it if it comes late. */
+    function settleOne(postId: string): void {
+        inTurn(postId, async () => {
+            const post = await posts.get(postId);
+            if (post && doubtful.has(postId) && !wishes.has(postId)) await send(postId, post.liked);
+        }).catch(() => undefined);
+    }
+
+    async function sendLastWish(postId: string): Promise<void> {
+        const liked = wishes.get(postId);
+        if (liked === undefined) return;
+        const fault = await send(postId, liked);
+        // A page may have shown meanwhile that the like did count.
+        const failed = fault && (await posts.get(postId).catch(() => null))?.liked !== liked;
+        if (wishes.get(postId) !== liked) return sendLastWish(postId);
+        wishes.delete(postId);
+        announce();
+        if (doubtful.has(postId)) settleOne(postId);
+        if (failed) throw fault;
+    }
+
+    return {
+        wishOf: (postId) => wishes.get(postId),
+        subscribe(listener) {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
+        },
+        async set(postId, liked) {
+            const underWay = wishes.has(postId);
+            wishes.set(postId, liked);
+            announce();
+            if (!underWay) await inTurn(postId, () => sendLastWish(postId));
+        },
+        settle: () => [...doubtful].filter((postId) => !turns.has(postId)).forEach(settleOne),
+        forget() {
+            wishes.clear();
+            doubtful.clear();
+            announce();
+        },
+    };
+}
