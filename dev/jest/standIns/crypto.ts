@@ -1,0 +1,1 @@
+export { getRandomValues, randomBytes as getRandomBytes, randomUUID } from 'node:crypto';

@@ -1,0 +1,3 @@
+export async function getDevToolsPluginClientAsync(): Promise<null> {
+    return null;
+}
