@@ -2,5 +2,5 @@
 export const FILE_KINDS = {
     csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
     pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
-    zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
+    tar: { mimeType: 'application/x-tar', UTI: 'public.tar-archive' },
 } as const;

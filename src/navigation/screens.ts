@@ -15,5 +15,8 @@ export const TAB_SCREENS: { [Route in keyof TabRoutes]?: ComponentType } = {
 };
 
 export const STACK_SCREENS: { [Route in keyof StackRoutes]?: ComponentType<StackProps<Route>> } = {
+    History: lazyScreen(() => import('@/screens/history/HistoryScreen').then((m) => m.HistoryScreen)),
+    Backup: lazyScreen(() => import('./backupScreens').then((m) => m.BackupScreen)),
+    Restore: lazyScreen(() => import('./backupScreens').then((m) => m.RestoreScreen)),
     VetSummary: lazyScreen(() => import('./chartScreens').then((m) => m.VetSummaryScreen)),
 };

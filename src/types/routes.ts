@@ -26,6 +26,8 @@ export type StackRoutes = {
     Export: { birdId?: string } | undefined;
     Import: { file: PickedFile };
     VetSummary: { birdId: string; from: Day; to: Day };
+    Backup: undefined;
+    Restore: { file: PickedFile };
     Species: { speciesId: SpeciesId };
     Article: { topic: GuideTopic };
     PhotoDetail: { postId: string };

@@ -9,10 +9,12 @@ import { Rise } from '@/components/Rise';
 import { Screen, ScreenScroll } from '@/components/Screen';
 import { SPACE } from '@/constants/layout';
 import { useWords } from '@/context/WordsContext';
+import { usePickBackup } from '@/hooks/useBackup';
 
 export function FirstRun(): ReactNode {
     const { t } = useWords();
     const navigation = useNavigation();
+    const pickBackup = usePickBackup();
     const { height } = useWindowDimensions();
     return (
         <Screen glow="pair" testID="first-run">
@@ -36,6 +38,7 @@ export function FirstRun(): ReactNode {
                         onPress={() => navigation.navigate('BirdForm')}
                         testID="add-bird"
                     />
+                    <Button small kind="plain" label={t('restore.title')} onPress={pickBackup} testID="restore-pick" />
                 </View>
             </ScreenScroll>
         </Screen>

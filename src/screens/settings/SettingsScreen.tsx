@@ -10,6 +10,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { useSettings } from '@/context/SettingsContext';
 import { useWords } from '@/context/WordsContext';
 
+import { BackupRows } from './BackupRows';
 import { GeneralCard } from './GeneralCard';
 import { ImportRow } from './ImportRow';
 import { LookCard } from './LookCard';
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactNode {
                 <LookCard />
                 <GeneralCard />
                 <Card flush title={t('settings.data')}>
+                    <BackupRows />
                     <ListRow
                         icon="share-outline"
                         label={t('common.export')}
