@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+
+import type { Bird } from '@/types/diary';
+import type { Translate } from '@/types/words';
+
+import { BirdAvatar } from './BirdAvatar';
+import { ListRow, type ListRowProps } from './ListRow';
+import { Sheet } from './Sheet';
+
+export interface Option<Value> extends Pick<ListRowProps, 'label' | 'detail' | 'picture' | 'icon'> {
+    value: Value;
+}
+
+interface OptionSheetProps<Value> {
+    title: string;
+    options: Option<Value>[];
+    value: Value | undefined;
+    onChange: (value: Value) => void;
+    onClose: () => void;
+}
+
+export function OptionSheet<Value>({ title, options, value, onChange, onClose }: OptionSheetProps<Value>): ReactNode {
+    return (
+        <Sheet title={title} onClose={onClose}>
+            {options.map(({ value: offered, ...row }, index) => (
+                <ListRow
+                    {...row}
+                    key={index}
+                    last={index === options.length - 1}
+                    chosen={offered === value}
+                    onPress={() => {
+                        onChange(offered);
+                        onClose();
+                    }}
+                />
+            ))}
+        </Sheet>
+    );
+}
+
+export function birdOptions(birds: Bird[], t: Translate): Option<string>[] {
+    return birds.map((bird) => ({
+        value: bird.id,
+        label: bird.name,
+        detail: t(bird.archived ? 'birds.archived' : `species.${bird.speciesId ?? 'other'}`),
+        picture: <BirdAvatar bird={bird} size={36} />,
+    }));
+}
