@@ -11,6 +11,8 @@ import { Row } from './Row';
 
 export interface FieldFrameProps {
     label: string;
+    /** For a label that holds the keeper's own words. */
+    keepCase?: boolean;
     hint?: string;
     error?: string;
     style?: StyleProp<ViewStyle>;
@@ -18,11 +20,11 @@ export interface FieldFrameProps {
 }
 
 /** A bold label over any input, with its hint or error under it. */
-export function FieldFrame({ label, hint, error, style, children }: FieldFrameProps): ReactNode {
+export function FieldFrame({ label, keepCase, hint, error, style, children }: FieldFrameProps): ReactNode {
     const styles = useFieldStyles();
     return (
         <View style={[styles.frame, style]}>
-            <AppText bold lowered>
+            <AppText bold lowered={!keepCase}>
                 {label}
             </AppText>
             {children}

@@ -10,6 +10,8 @@ import { Tappable, type TappableProps } from './Tappable';
 
 export interface ListRowProps extends Omit<TappableProps, 'children'> {
     detail?: string;
+    /** What the row is set to, shown at its end. */
+    setTo?: string;
     icon?: IconName;
     picture?: ReactNode;
     /** Left out, it is a chevron. */
@@ -25,6 +27,7 @@ export interface ListRowProps extends Omit<TappableProps, 'children'> {
 export function ListRow({
     label,
     detail,
+    setTo,
     icon,
     picture,
     trailing,
@@ -47,7 +50,7 @@ export function ListRow({
         <Tappable
             {...(isChoice && { role: 'radio', 'aria-checked': chosen })}
             {...rest}
-            label={detail ? `${label}, ${detail}` : label}
+            label={[label, detail, setTo].filter(Boolean).join(', ')}
             style={[styles.row, !last && styles.ruled, style]}
         >
             {picture}
@@ -62,6 +65,7 @@ export function ListRow({
                     </AppText>
                 ) : null}
             </View>
+            {setTo !== undefined && <AppText style={styles.setTo}>{setTo}</AppText>}
             {trailing === undefined ? mark : trailing}
         </Tappable>
     );
@@ -78,4 +82,5 @@ const useStyles = themedStyles(({ colors }) => ({
     },
     ruled: { borderBottomColor: colors.rule, borderBottomWidth: 1 },
     words: { flex: 1 },
+    setTo: { maxWidth: '45%' },
 }));

@@ -18,5 +18,7 @@ export const STACK_SCREENS: { [Route in keyof StackRoutes]?: ComponentType<Stack
     History: lazyScreen(() => import('@/screens/history/HistoryScreen').then((m) => m.HistoryScreen)),
     Backup: lazyScreen(() => import('./backupScreens').then((m) => m.BackupScreen)),
     Restore: lazyScreen(() => import('./backupScreens').then((m) => m.RestoreScreen)),
+    Export: lazyScreen(() => import('./csvScreens').then((m) => m.ExportScreen)),
+    Import: lazyScreen(() => import('./csvScreens').then((m) => m.ImportScreen)),
     VetSummary: lazyScreen(() => import('./chartScreens').then((m) => m.VetSummaryScreen)),
 };

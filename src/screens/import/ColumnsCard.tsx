@@ -32,7 +32,7 @@ export function ColumnsCard({ columns, roles, onChange }: ColumnsCardProps): Rea
                     last={place === listed.length - 1}
                     label={columnTitle(column, index, t)}
                     detail={quoted(column.samples[0] ?? '')}
-                    value={nameOf(roles[index])}
+                    setTo={nameOf(roles[index])}
                     onPress={() => setOpened(index)}
                     testID={`import-column-${index}`}
                 />
