@@ -18,8 +18,12 @@ export async function mergeBirds(db: Database, { head, records }: InspectedBacku
         const query = 'SELECT bird_id AS id FROM entries WHERE id = ?';
         return (await db.getFirstAsync<{ id: string }>(query, [records.get(id)?.firstEntryId ?? null]))?.id;
     };
-    const namesake = (bird: Bird): string | undefined =>
-        [...unmatched.values()].find((own) => isReAdded(own, bird))?.id;
+    const namesake = (bird: Bird): string | undefined => {
+        const [own, ...others] = [...unmatched.values()].filter((candidate) => isReAdded(candidate, bird));
+        if (!own || others.length) return undefined;
+        const hasRival = head.birds.some((rival) => rival !== bird && !merged.has(rival.id) && isReAdded(own, rival));
+        return hasRival ? undefined : own.id;
+    };
 
     for (const findId of [(bird: Bird): string => bird.id, holderOfRecords, namesake]) {
         for (const bird of head.birds) {
