@@ -1,4 +1,4 @@
-import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
 import { useToday } from '@/context/TodayContext';
 import { loadFlockOverviews, loadOverview, type Overview } from '@/services/diary/overview';
@@ -8,9 +8,14 @@ import { DIARY_KEY } from './queryClient';
 
 export const overviewKey = (birdId: string, today: Day): QueryKey => [DIARY_KEY, 'overview', birdId, today];
 
-export function useOverview(birdId: string): UseQueryResult<Overview | null> {
+/** With `keepsLast`, the overview last shown (perhaps another bird's) stands in while this one is read. */
+export function useOverview(birdId: string, { keepsLast = false } = {}): UseQueryResult<Overview | null> {
     const today = useToday();
-    return useQuery({ queryKey: overviewKey(birdId, today), queryFn: () => loadOverview(birdId, today) });
+    return useQuery({
+        queryKey: overviewKey(birdId, today),
+        queryFn: () => loadOverview(birdId, today),
+        placeholderData: keepsLast ? keepPreviousData : undefined,
+    });
 }
 
 export function useFlockOverviews(): UseQueryResult<Overview[]> {

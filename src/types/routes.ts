@@ -20,7 +20,7 @@ export type StackRoutes = {
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
     BirdForm: { birdId?: string } | undefined;
     /** Opens that day's entry, or a new one where the day has none. */
-    EntryEditor: { birdId: string; date: Day };
+    EntryEditor: { birdId: string; date: Day; weigh?: boolean };
     Flock: undefined;
     History: { birdId: string };
     Export: { birdId?: string } | undefined;

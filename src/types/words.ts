@@ -39,5 +39,7 @@ export interface Words {
     percent: (percent: number) => string;
     signedPercent: (percent: number) => string;
     day: (day: Day, style?: DayStyle) => string;
+    /** A counter, such as `12 / 2000`. */
+    outOf: (part: number, whole: number) => string;
     list: (items: string[]) => string;
 }

@@ -21,11 +21,13 @@ export function createWords({ language, texts, dateLocale }: LanguagePack, unit:
             useGrouping: false,
         })).format(value);
 
+    // In Hebrew or Arabic, this keeps a sign on its number and a counter in order.
+    const leftToRight = (text: string): string =>
+        RIGHT_TO_LEFT_LANGUAGES.includes(language) ? `\u2066${text}\u2069` : text;
+
     const signed = (value: number): string => {
         const sign = Math.abs(value) < 0.05 ? '±' : value < 0 ? '−' : '+';
-        const text = sign + number(Math.abs(value), 1);
-        // Isolated left to right, so that the sign stays on its number.
-        return RIGHT_TO_LEFT_LANGUAGES.includes(language) ? `\u2066${text}\u2069` : text;
+        return leftToRight(sign + number(Math.abs(value), 1));
     };
 
     const grams = (tenths: Tenths): string => t('units.grams', { value: number(tenths / 10, 1) });
@@ -54,6 +56,7 @@ export function createWords({ language, texts, dateLocale }: LanguagePack, unit:
         signedGrams: (tenths) => t('units.grams', { value: signed(tenths / 10) }),
         percent: (percent) => t('units.percent', { value: number(percent, 1) }),
         signedPercent: (percent) => t('units.percent', { value: signed(percent) }),
+        outOf: (part, whole) => leftToRight(`${part} / ${whole}`),
         list: (items) => items.join(t('formats.listSeparator')),
     };
 }

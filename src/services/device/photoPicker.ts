@@ -3,34 +3,26 @@ import {
     launchCameraAsync,
     launchImageLibraryAsync,
     requestCameraPermissionsAsync,
-    type ImagePickerResult,
 } from 'expo-image-picker';
 
-export type PhotoSource = 'camera' | 'library';
+const PICKERS = {
+    camera: () => launchCameraAsync({ mediaTypes: 'images' }),
+    library: (most: number) =>
+        launchImageLibraryAsync({ mediaTypes: 'images', allowsMultipleSelection: most > 1, selectionLimit: most }),
+    /** Android may end the app while the camera is open; the picture then waits here. */
+    interrupted: () => getPendingResultAsync(),
+};
 
-const urisOf = (result: ImagePickerResult): string[] => result.assets?.map((asset) => asset.uri) ?? [];
+export type PhotoSource = keyof typeof PICKERS;
 
 /** The system's library picker needs no permission, so only the camera's is asked for. */
 export async function pickPictures(source: PhotoSource, most: number): Promise<string[] | 'refused'> {
     if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'refused';
     try {
-        return urisOf(
-            source === 'camera'
-                ? await launchCameraAsync({ mediaTypes: 'images' })
-                : await launchImageLibraryAsync({
-                      mediaTypes: 'images',
-                      allowsMultipleSelection: most > 1,
-                      selectionLimit: most,
-                  }),
-        );
+        const result = await PICKERS[source](most);
+        return result && 'assets' in result && result.assets ? result.assets.map((asset) => asset.uri) : [];
     } catch (error) {
         if (/permission/i.test(String(error))) return 'refused';
         throw error;
     }
-}
-
-/** Android may end the app while the camera is open; the picture then waits here. */
-export async function recoverPictures(): Promise<string[]> {
-    const result = await getPendingResultAsync();
-    return result && 'assets' in result ? urisOf(result) : [];
 }

@@ -8,6 +8,9 @@ import { thumbnailOf } from '@/utils/photoNames';
 
 import { announceFiles } from './looseFiles';
 
+// Picking and copying load together, when the first photo is added.
+export { pickPictures } from '@/services/device/photoPicker';
+
 /** Copies a picked picture out of the system's cache into the app's own folder, with a thumbnail. */
 export async function takeInPhoto(pickedUri: string): Promise<Photo> {
     const id = randomUUID();

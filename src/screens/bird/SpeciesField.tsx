@@ -1,0 +1,84 @@
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { BirdAvatar } from '@/components/BirdAvatar';
+import type { Choosing } from '@/components/ChoiceChips';
+import { ListRow } from '@/components/ListRow';
+import { PickerField } from '@/components/PickerField';
+import { SearchField } from '@/components/SearchField';
+import { Sheet } from '@/components/Sheet';
+import { SPACE } from '@/constants/layout';
+import { SPECIES, type SpeciesId } from '@/constants/species';
+import { useWords } from '@/context/WordsContext';
+import { findSpecies } from '@/utils/speciesSearch';
+
+/** Drawn before the rest, so that the sheet opens at once. */
+const FIRST_ROWS = 6;
+
+export function SpeciesField({ value, onChange }: Choosing<SpeciesId>): ReactNode {
+    const { t } = useWords();
+    const [open, setOpen] = useState(false);
+    return (
+        <>
+            <PickerField
+                label={t('birdForm.species')}
+                shown={t(`species.${value ?? 'other'}`)}
+                onPress={() => {
+                    Keyboard.dismiss();
+                    setOpen(true);
+                }}
+                testID="bird-species"
+            />
+            {open && <SpeciesSheet value={value} onChange={onChange} onClose={() => setOpen(false)} />}
+        </>
+    );
+}
+
+interface SpeciesSheetProps extends Choosing<SpeciesId> {
+    onClose: () => void;
+}
+
+function SpeciesSheet({ value, onChange, onClose }: SpeciesSheetProps): ReactNode {
+    const { t } = useWords();
+    const [query, setQuery] = useState('');
+    const found = findSpecies(query, t);
+    const drawn = useDeferredValue(Infinity, FIRST_ROWS);
+    return (
+        <Sheet
+            title={t('birdForm.species')}
+            onClose={onClose}
+            pinned={
+                <SearchField
+                    label={t('common.searchSpecies')}
+                    value={query}
+                    onChange={setQuery}
+                    testID="bird-species-search"
+                />
+            }
+        >
+            {!found.length && (
+                <AppText quiet style={styles.noMatch}>
+                    {t('common.noMatch')}
+                </AppText>
+            )}
+            {[...found, null].slice(0, drawn).map((speciesId) => (
+                <ListRow
+                    key={speciesId}
+                    label={t(`species.${speciesId ?? 'other'}`)}
+                    detail={speciesId ? SPECIES[speciesId].latin : undefined}
+                    picture={<BirdAvatar bird={{ speciesId }} size={48} />}
+                    chosen={speciesId === value}
+                    last={!speciesId}
+                    onPress={() => {
+                        onChange(speciesId);
+                        onClose();
+                    }}
+                    testID={`species-${speciesId ?? 'other'}`}
+                />
+            ))}
+        </Sheet>
+    );
+}
+
+const styles = StyleSheet.create({ noMatch: { padding: SPACE.inset } });

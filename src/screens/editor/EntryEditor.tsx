@@ -1,0 +1,122 @@
+import { useState, type ReactNode } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+
+import { Button } from '@/components/Button';
+import { ConditionChips, SongChips } from '@/components/HealthChips';
+import { Screen, ScreenScroll } from '@/components/Screen';
+import { useSettings } from '@/context/SettingsContext';
+import { useWords } from '@/context/WordsContext';
+import { useEntryDeletion } from '@/hooks/useEntryDeletion';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSingleRun } from '@/hooks/useSingleRun';
+import { isGalleryConfigured } from '@/services/gallery/config';
+import type { Bird, Day } from '@/types/diary';
+import type { EntryForm } from '@/types/entryForm';
+import { changedFields, openEntryForm } from '@/utils/entryForm';
+
+import { EntryDayField } from './EntryDayField';
+import { FoodField, NoteField } from './EntryTextFields';
+import { PhotosField } from './PhotosField';
+import { SignsField } from './SignsField';
+import { useDraftKeeper } from './useDraftKeeper';
+import type { EditorOpening } from './useEditorOpening';
+import { useEntryPhotos } from './useEntryPhotos';
+import { useEntrySaving } from './useEntrySaving';
+import { WeightField } from './WeightField';
+
+interface EntryEditorProps {
+    bird: Bird;
+    opening: EditorOpening;
+    weigh: boolean;
+    /** Leaves this entry for another day's. */
+    openDay: (day: Day) => void;
+}
+
+export function EntryEditor({ bird, opening, weigh, openDay }: EntryEditorProps): ReactNode {
+    const words = useWords();
+    const { t } = words;
+    const autoShare = useSettings().autoShare && isGalleryConfigured();
+    const { place, stored } = opening;
+    const [opened] = useState(() => openEntryForm({ date: place.date, stored, weigh, autoShare }, words));
+    const [previous, setPrevious] = useState(opening.previous);
+
+    const form = useForm<EntryForm>({ defaultValues: { ...opened, ...opening.draft } });
+    const { control } = form;
+    const changed = useWatch({ control, compute: (values) => changedFields(opened, values).length > 0 });
+    const draft = useDraftKeeper(place, form, opened);
+    const guard = useLeaveGuard(changed, draft.discard);
+    const photos = useEntryPhotos(form, draft, Boolean(opening.draft));
+    const store = useEntrySaving({ form, opened, opening, previous, draft, birdName: bird.name });
+    const deleteEntry = useEntryDeletion();
+
+    const save = useSingleRun(async () => {
+        await photos.settled();
+        if (!guard.hasLeft() && (await store())) guard.leave();
+    }, t('failure.notSaved'));
+    const remove = useSingleRun(async () => {
+        if (!(await deleteEntry(bird.id, place.date))) return;
+        await draft.discard();
+        guard.leave();
+    });
+
+    return (
+        <Screen
+            inner
+            title={t(stored ? 'editor.editTitle' : 'editor.newTitle')}
+            subtitle={bird.name}
+            action={
+                <Button
+                    small
+                    icon="checkmark"
+                    label={t('common.save')}
+                    busy={save.running}
+                    onPress={save.run}
+                    testID="entry-save"
+                />
+            }
+            testID="entry-editor"
+        >
+            <ScreenScroll form>
+                <WeightField
+                    control={control}
+                    previous={previous}
+                    speciesId={bird.speciesId}
+                    focused={opened.weight === null}
+                    onSubmit={save.run}
+                />
+                <EntryDayField
+                    form={form}
+                    opened={opened}
+                    opening={opening}
+                    confirmDiscard={guard.confirmDiscard}
+                    onPrevious={setPrevious}
+                    openDay={(day) => draft.discard().then(() => openDay(day))}
+                />
+                <Controller
+                    control={control}
+                    name="condition"
+                    render={({ field }) => <ConditionChips value={field.value} onChange={field.onChange} />}
+                />
+                <Controller
+                    control={control}
+                    name="songLevel"
+                    render={({ field }) => <SongChips value={field.value} onChange={field.onChange} />}
+                />
+                <SignsField control={control} />
+                <FoodField control={control} />
+                <NoteField control={control} />
+                <PhotosField control={control} onPick={photos.add} copying={photos.copying} />
+                {stored && (
+                    <Button
+                        small
+                        kind="plain"
+                        icon="trash-outline"
+                        label={t('common.delete')}
+                        onPress={remove.run}
+                        testID="entry-delete"
+                    />
+                )}
+            </ScreenScroll>
+        </Screen>
+    );
+}
