@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 
+import { BirdFormScreen } from '@/screens/bird/BirdFormScreen';
 import { DiaryScreen } from '@/screens/diary/DiaryScreen';
+import { EntryEditorScreen } from '@/screens/editor/EntryEditorScreen';
 import type { StackProps, StackRoutes, TabRoutes } from '@/types/routes';
 
 import { guardedScreen, lazyScreen } from './guardedScreen';
@@ -20,5 +22,8 @@ export const STACK_SCREENS: { [Route in keyof StackRoutes]?: ComponentType<Stack
     Restore: lazyScreen(() => import('./backupScreens').then((m) => m.RestoreScreen)),
     Export: lazyScreen(() => import('./csvScreens').then((m) => m.ExportScreen)),
     Import: lazyScreen(() => import('./csvScreens').then((m) => m.ImportScreen)),
+    BirdForm: guardedScreen(BirdFormScreen),
+    EntryEditor: guardedScreen(EntryEditorScreen),
+    Flock: lazyScreen(() => import('@/screens/flock/FlockScreen').then((m) => m.FlockScreen)),
     VetSummary: lazyScreen(() => import('./chartScreens').then((m) => m.VetSummaryScreen)),
 };
