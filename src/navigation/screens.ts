@@ -13,6 +13,7 @@ import { guardedScreen, lazyScreen } from './guardedScreen';
 export const TAB_SCREENS: { [Route in keyof TabRoutes]?: ComponentType } = {
     Diary: guardedScreen(DiaryScreen),
     Charts: lazyScreen(() => import('./chartScreens').then((m) => m.ChartsScreen)),
+    Gallery: lazyScreen(() => import('./galleryScreens').then((m) => m.GalleryScreen)),
     Settings: lazyScreen(() => import('@/screens/settings/SettingsScreen').then((m) => m.SettingsScreen)),
 };
 
@@ -25,5 +26,6 @@ export const STACK_SCREENS: { [Route in keyof StackRoutes]?: ComponentType<Stack
     BirdForm: guardedScreen(BirdFormScreen),
     EntryEditor: guardedScreen(EntryEditorScreen),
     Flock: lazyScreen(() => import('@/screens/flock/FlockScreen').then((m) => m.FlockScreen)),
+    PhotoDetail: lazyScreen(() => import('./galleryScreens').then((m) => m.PhotoDetailScreen)),
     VetSummary: lazyScreen(() => import('./chartScreens').then((m) => m.VetSummaryScreen)),
 };

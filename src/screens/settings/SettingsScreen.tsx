@@ -11,6 +11,7 @@ import { useSettings } from '@/context/SettingsContext';
 import { useWords } from '@/context/WordsContext';
 
 import { BackupRows } from './BackupRows';
+import { DeleteGalleryDataRow } from './DeleteGalleryDataRow';
 import { GeneralCard } from './GeneralCard';
 import { ImportRow } from './ImportRow';
 import { LookCard } from './LookCard';
@@ -45,6 +46,7 @@ export function SettingsScreen(): ReactNode {
                         onChange={(autoShare) => change({ autoShare })}
                         testID="auto-share"
                     />
+                    <DeleteGalleryDataRow last />
                 </Card>
                 <Card title={t('settings.privacy')}>
                     <AppText>{t('settings.privacyDiary')}</AppText>

@@ -10,6 +10,12 @@ export function loadTally(postId: string = 'total'): Promise<LikeTally | null> {
     );
 }
 
+export async function hasOwnPosts(): Promise<boolean> {
+    return (
+        (await read((db) => db.getFirstAsync(`SELECT 1 FROM like_tallies WHERE subject <> 'total' LIMIT 1`))) !== null
+    );
+}
+
 /** The page's own posts count as they are stored, which may be newer than the page. */
 export async function keepTotal({ posts, totalLikes }: UploadsPage): Promise<void> {
     const elsewhere = posts.reduce((likes, post) => likes - post.likeCount, totalLikes);

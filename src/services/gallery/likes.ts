@@ -11,6 +11,8 @@ export interface Likes {
     set: (postId: string, liked: boolean) => Promise<void>;
     /** Tries again to bring the server into line with hearts that were put back. */
     settle: () => void;
+    /** Resolves once the taps so far have been answered, or have failed. */
+    answered: () => Promise<unknown>;
     forget: () => void;
 }
 
@@ -82,6 +84,7 @@ export function createLikes(api: Pick<GalleryApi, 'call' | 'nextWish'>, posts: P
             if (!underWay) await inTurn(postId, () => sendLastWish(postId));
         },
         settle: () => [...doubtful].filter((postId) => !turns.has(postId)).forEach(settleOne),
+        answered: () => Promise.allSettled([...turns.values()]),
         forget() {
             wishes.clear();
             doubtful.clear();

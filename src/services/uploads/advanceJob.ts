@@ -13,13 +13,15 @@ export interface UploadTools {
     api: Pick<GalleryApi, 'signIn' | 'upload' | 'call'>;
     posts: Pick<Posts, 'take' | 'drop'>;
     onChange: () => void;
+    /** A post was made, or got its verdict. */
+    onPosted: () => void;
 }
 
 /**
  * Takes a job as far as it will go. Every step is safe to repeat, so after a restart it is simply run again.
  * Rejects when no other job would fare better: offline, without an identity, or with a disk that cannot be written.
  */
-export async function advanceJob(stored: UploadJob, { api, posts, onChange }: UploadTools): Promise<void> {
+export async function advanceJob(stored: UploadJob, { api, posts, onChange, onPosted }: UploadTools): Promise<void> {
     const postId = stored.id;
     let job = stored;
 
@@ -32,6 +34,7 @@ export async function advanceJob(stored: UploadJob, { api, posts, onChange }: Up
 
     async function recordPost(post: GalleryPost): Promise<boolean> {
         await posts.take([post]);
+        onPosted();
         const nextTryAt = post.status === 'pending' ? 0 : null;
         return record({ state: post.status, remotePostId: postId, attempts: 0, lastError: null, nextTryAt });
     }

@@ -1,9 +1,9 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient, QueryFilters } from '@tanstack/react-query';
 
-import { GALLERY_KEY } from '@/constants/gallery';
+import { GALLERY_KEY, GALLERY_LISTS_KEY } from '@/constants/gallery';
 import { loadList, markReported } from '@/services/database/galleryLists';
 import { forgetGallery, keepPosts, loadPost, recordOwner, removePost } from '@/services/database/galleryPosts';
-import { beginLook, loadTally, markShown } from '@/services/database/likeTallies';
+import { beginLook, hasOwnPosts, loadTally, markShown } from '@/services/database/likeTallies';
 import { createApi } from '@/services/gallery/api';
 import { createLikes, type Likes } from '@/services/gallery/likes';
 import { createPosts, type Posts } from '@/services/gallery/posts';
@@ -11,9 +11,15 @@ import type { ListChoice, ListPage } from '@/types/sharing';
 
 import { loadJob, loadOpenJobs, removeUnpostedJobs, requeueJob, withdrawJob } from './jobs';
 import { createQueue, type UploadQueue } from './queue';
-import { readPage } from './readPage';
+import { readMyUploads, readPage } from './readPage';
 
 const stored = { loadList, loadJob, loadOpenJobs, loadTally, beginLook, markShown };
+
+/** Reading a list again takes a request a page, so one that is scrolled far down waits to be pulled. */
+const SHORT_LISTS: QueryFilters = {
+    queryKey: GALLERY_LISTS_KEY,
+    predicate: ({ state }) => ((state.data as InfiniteData<ListPage> | undefined)?.pages.length ?? 0) <= 3,
+};
 
 export interface Gallery {
     posts: Posts;
@@ -23,6 +29,9 @@ export interface Gallery {
     stored: typeof stored;
     signIn: () => Promise<string>;
     readPage: (choice: ListChoice, cursor: string | null) => Promise<ListPage>;
+    refreshLists: () => void;
+    /** Reads the total of the keeper's likes, if they have posts. A failure leaves the stored one. */
+    recountMyLikes: () => void;
     retryUpload: (jobId: string) => Promise<void>;
     stopUpload: (jobId: string) => Promise<void>;
     /** For a pending post that has lost its job along with its diary photo. */
@@ -50,7 +59,9 @@ export function openGallery(client: QueryClient, onChange: () => void): Gallery 
         remove: (postId) => removePost(postId).then(onChange),
     });
     const likes = createLikes(api, posts);
-    const queue = createQueue({ api, posts, onChange });
+    const refreshLists = (): void =>
+        void client.cancelQueries(SHORT_LISTS).then(() => client.invalidateQueries(SHORT_LISTS));
+    const queue = createQueue({ api, posts, onChange, onPosted: refreshLists });
 
     function startAfresh(): void {
         posts.outdateReads();
@@ -68,12 +79,19 @@ export function openGallery(client: QueryClient, onChange: () => void): Gallery 
         likes,
         queue,
         stored,
+        refreshLists,
         signIn: api.signIn,
         async readPage(choice, cursor) {
+            if (choice.view === 'liked') await likes.answered();
             const page = await readPage(posts, choice, cursor);
             if (choice.view === 'mine') onChange();
             likes.settle();
             return page;
+        },
+        recountMyLikes() {
+            hasOwnPosts()
+                .then(async (any) => any && readMyUploads(posts, {}))
+                .then(onChange, () => undefined);
         },
         retryUpload: (jobId) => requeueJob(jobId).then(jobsChanged),
         stopUpload: (jobId) => withdrawJob(jobId).then(jobsChanged),
