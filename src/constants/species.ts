@@ -44,4 +44,5 @@ export const SPECIES = {
 } as const;
 
 export type SpeciesId = keyof typeof SPECIES;
+export type SpeciesGroup = (typeof SPECIES)[SpeciesId]['group'];
 export const SPECIES_IDS = Object.keys(SPECIES) as SpeciesId[];

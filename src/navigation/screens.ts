@@ -14,6 +14,7 @@ export const TAB_SCREENS: { [Route in keyof TabRoutes]?: ComponentType } = {
     Diary: guardedScreen(DiaryScreen),
     Charts: lazyScreen(() => import('./chartScreens').then((m) => m.ChartsScreen)),
     Gallery: lazyScreen(() => import('./galleryScreens').then((m) => m.GalleryScreen)),
+    Guide: lazyScreen(() => import('./guideScreens').then((m) => m.GuideScreen)),
     Settings: lazyScreen(() => import('@/screens/settings/SettingsScreen').then((m) => m.SettingsScreen)),
 };
 
@@ -27,5 +28,7 @@ export const STACK_SCREENS: { [Route in keyof StackRoutes]?: ComponentType<Stack
     EntryEditor: guardedScreen(EntryEditorScreen),
     Flock: lazyScreen(() => import('@/screens/flock/FlockScreen').then((m) => m.FlockScreen)),
     PhotoDetail: lazyScreen(() => import('./galleryScreens').then((m) => m.PhotoDetailScreen)),
+    Species: lazyScreen(() => import('./guideScreens').then((m) => m.SpeciesScreen)),
+    Article: lazyScreen(() => import('./guideScreens').then((m) => m.ArticleScreen)),
     VetSummary: lazyScreen(() => import('./chartScreens').then((m) => m.VetSummaryScreen)),
 };

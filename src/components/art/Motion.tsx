@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { type MotionName, MOTIONS } from '@/constants/art/motions';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 export interface MotionProps {
     name?: MotionName;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MOTIONS } from '@/constants/art/motions';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 import type { MotionProps } from './Motion';
 
@@ -22,6 +23,6 @@ const styles = StyleSheet.create(
 );
 
 export function Motion({ name, children }: MotionProps): ReactElement {
-    const still = matchMedia('(prefers-reduced-motion: reduce)').matches;
+    const still = useReducedMotion();
     return <View style={[StyleSheet.absoluteFill, name && !still && styles[name]]}>{children}</View>;
 }

@@ -1,3 +1,4 @@
+import ads from './ads.json';
 import backup from './backup.json';
 import charts from './charts.json';
 import common from './common.json';
@@ -10,6 +11,7 @@ import species from './species.json';
 import warnings from './warnings.json';
 
 export const ENGLISH = {
+    ...ads,
     ...backup,
     ...charts,
     ...common,
