@@ -8,13 +8,10 @@ import { Sheet } from '@/components/Sheet';
 import { CONDITIONS, SIGNS, SONG_LEVELS } from '@/constants/health';
 import { CONDITION_ICONS, SONG_ICONS } from '@/constants/healthIcons';
 import { useWords } from '@/context/WordsContext';
+import { toggled } from '@/utils/toggled';
 
 import { wantsAnySign } from './filter';
 import type { FilterBarProps } from './FilterBar';
-
-function toggled<Value>(values: Value[], value: Value): Value[] {
-    return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
-}
 
 interface FilterSheetProps extends FilterBarProps {
     onClose: () => void;

@@ -4,8 +4,10 @@ import { FlatList, Platform, StyleSheet, View, type ListRenderItem } from 'react
 import { Button } from '@/components/Button';
 import { EmptyState, Loaded } from '@/components/States';
 import { SPACE } from '@/constants/layout';
+import { useMessages } from '@/context/MessageContext';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/context/WordsContext';
+import { useEntryDeletion } from '@/hooks/useEntryDeletion';
 import { useHistory } from '@/hooks/useHistory';
 import { usePageStyle } from '@/hooks/usePageStyle';
 import type { Day } from '@/types/diary';
@@ -15,7 +17,6 @@ import { NO_FILTER, partsOf } from './filter';
 import { FilterBar, type FilterBarProps } from './FilterBar';
 import { HistoryRow } from './HistoryRow';
 import { SwipeArea } from './SwipeToDelete';
-import { useDeleteDay } from './useDeleteDay';
 
 const ROWS_PER_SCREEN = 7;
 const MOUNTED_SCREENS = 5;
@@ -33,7 +34,12 @@ export function HistoryList({ birdId, filter, onFilter, onOpen }: HistoryListPro
     const today = useToday();
     const pageStyle = usePageStyle();
     const history = useHistory(birdId, filter);
-    const deleteDay = useDeleteDay(birdId);
+    const { showFailure } = useMessages();
+    const deleteEntry = useEntryDeletion();
+    const deleteDay = useCallback(
+        (date: Day) => deleteEntry(birdId, date).catch(showFailure),
+        [deleteEntry, birdId, showFailure],
+    );
     const renderItem = useCallback<ListRenderItem<HistoryItem>>(
         ({ item }) => (
             <View style={styles.cell}>
@@ -56,7 +62,12 @@ export function HistoryList({ birdId, filter, onFilter, onOpen }: HistoryListPro
         ) : (
             !history.isPlaceholderData && (
                 <EmptyState title={t('history.empty')} testID="history-empty">
-                    <Button icon="add" label={t('history.add')} onPress={() => onOpen(today)} testID="history-add" />
+                    <Button
+                        icon="add"
+                        label={t('diary.addRecord')}
+                        onPress={() => onOpen(today)}
+                        testID="history-add"
+                    />
                 </EmptyState>
             )
         );

@@ -19,14 +19,14 @@ import { SwipeToDelete } from './SwipeToDelete';
 interface HistoryRowProps {
     item: HistoryItem;
     onOpen: (date: Day) => void;
-    onDelete: (date: Day) => Promise<void>;
+    onDelete: (date: Day) => Promise<unknown>;
 }
 
 export const HistoryRow = memo(function HistoryRow({ item, onOpen, onDelete }: HistoryRowProps): ReactNode {
     const styles = useStyles();
     const words = useWords();
     const marks = marksOf(item);
-    const remove = (): Promise<void> => onDelete(item.date);
+    const remove = (): Promise<unknown> => onDelete(item.date);
     return (
         <SwipeToDelete onDelete={remove}>
             <Tappable

@@ -10,7 +10,7 @@ export const SWIPE = { begins: 12, asks: 64, rests: 84 } as const;
 
 export interface SwipeToDeleteProps {
     /** The row stays aside until this settles. */
-    onDelete: () => Promise<void>;
+    onDelete: () => Promise<unknown>;
     children: ReactNode;
 }
 
