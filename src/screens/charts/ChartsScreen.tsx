@@ -3,36 +3,19 @@ import { useState, type ReactNode } from 'react';
 
 import { BirdSwitcher } from '@/components/BirdSwitcher';
 import { Button } from '@/components/Button';
+import { PeriodSegments } from '@/components/PeriodSegments';
 import { Screen, ScreenScroll } from '@/components/Screen';
-import { Segments } from '@/components/Segments';
 import { EmptyState } from '@/components/States';
 import { useWords } from '@/context/WordsContext';
 import { useChosenBird } from '@/hooks/useBirds';
 
 import { BirdCharts } from './BirdCharts';
 
-const WINDOWS = [
-    { id: '1w', days: 7 },
-    { id: '1m', days: 30 },
-    { id: '3m', days: 90 },
-    { id: '1y', days: 365 },
-] as const;
-
 export function ChartsScreen(): ReactNode {
     const { t } = useWords();
     const navigation = useNavigation();
     const bird = useChosenBird();
     const [days, setDays] = useState<number | null>(30);
-
-    const segments = [
-        ...WINDOWS.map(({ id, days: value }) => ({
-            value,
-            label: t(`charts.short.${id}`),
-            spokenLabel: t(`charts.long.${id}`),
-            testID: `range-${id}`,
-        })),
-        { value: null, label: t('common.all'), testID: 'range-all' },
-    ];
 
     return (
         <Screen
@@ -44,13 +27,7 @@ export function ChartsScreen(): ReactNode {
             <ScreenScroll>
                 {bird ? (
                     <>
-                        <Segments
-                            keepCase
-                            label={t('charts.period')}
-                            segments={segments}
-                            value={days}
-                            onChange={setDays}
-                        />
+                        <PeriodSegments days={days} onChange={setDays} testID="range" />
                         <BirdCharts key={bird.id} bird={bird} days={days} />
                     </>
                 ) : (
