@@ -7,6 +7,7 @@ import { Burst } from '@/components/Burst';
 import { Row } from '@/components/Row';
 import { SPACE } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeContext';
+import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/context/WordsContext';
 import { feel } from '@/services/device/haptics';
 import type { Overview } from '@/services/diary/overview';
@@ -23,18 +24,15 @@ interface Reaction {
     mood: MascotMood;
 }
 
-/** Set when a new weight arrives for the bird on screen, and not by a switch of bird or a deletion. */
+/** Set when a new weight arrives for the bird on screen, not by a deletion. Another bird or day ends it. */
 function useReaction({ birdId, latest }: Overview, mood: MascotMood): Reaction | null {
+    const occasion = `${birdId} ${useToday()}`;
     const date = latest?.date ?? '';
     const weighing = `${date} ${latest?.tenths}`;
-    const [seen, setSeen] = useState({ birdId, date, weighing, reaction: null as Reaction | null });
-    if (seen.birdId !== birdId || seen.weighing !== weighing) {
-        setSeen({
-            birdId,
-            date,
-            weighing,
-            reaction: seen.birdId === birdId && date >= seen.date ? { weighing, mood } : null,
-        });
+    const [seen, setSeen] = useState({ occasion, date, weighing, reaction: null as Reaction | null });
+    if (seen.occasion !== occasion || seen.weighing !== weighing) {
+        const isNew = seen.occasion === occasion && date >= seen.date;
+        setSeen({ occasion, date, weighing, reaction: isNew ? { weighing, mood } : null });
     }
     const { reaction } = seen;
     useEffect(() => {
