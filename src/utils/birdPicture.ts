@@ -16,6 +16,8 @@ import { type Plumage, PLUMAGE, UNKNOWN_PLUMAGE } from '@/constants/art/plumage'
 import type { SpeciesId } from '@/constants/species';
 import type { Mark, Shape, Solid } from '@/types/art';
 
+import { knownSpecies } from './species';
+
 export interface BirdPicture {
     disc: string;
     viewBox: string;
@@ -41,8 +43,8 @@ function frame({ tail, crest }: Plumage): string {
 
 /** Assembles a species from the shared parts, from back to front. */
 export function birdPicture(speciesId: SpeciesId | null): BirdPicture {
-    // A gallery post from a later release may name a species that this one lacks.
-    const plumage = (speciesId && PLUMAGE[speciesId]) || UNKNOWN_PLUMAGE;
+    const known = knownSpecies(speciesId);
+    const plumage = known ? PLUMAGE[known] : UNKNOWN_PLUMAGE;
     const { crest, cere, eyeRing, marks } = plumage;
     const [build, bodyPaint, wingPaint] = plumage.body;
     const [tail, tailPaint] = plumage.tail;

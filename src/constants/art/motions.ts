@@ -12,7 +12,7 @@ function pose(rise: number, width: number, height: number): { transform: string 
 
 const REST = pose(0, 1, 1);
 
-/** Every motion ends, and ends where it began, so a still mascot is the drawing itself. */
+/** Every motion ends within five seconds, and where it began, so a still mascot is the drawing itself. */
 export const MOTIONS = {
     hop: {
         keyframes: {
@@ -29,14 +29,14 @@ export const MOTIONS = {
     bob: {
         keyframes: { '0%': REST, '50%': pose(0, 1.02, 0.965), '100%': REST },
         origin: '50% 95%',
-        milliseconds: 2600,
-        repeats: 4,
+        milliseconds: 2400,
+        repeats: 2,
     },
     blink: {
-        keyframes: { '0%': REST, '46%': REST, '49%': pose(0, 1, 0.1), '52%': REST, '100%': REST },
+        keyframes: { '0%': REST, '44%': REST, '49%': pose(0, 1, 0.1), '54%': REST, '100%': REST },
         origin: '50% 49%',
-        milliseconds: 3400,
-        repeats: 3,
+        milliseconds: 2400,
+        repeats: 2,
     },
     burst: {
         keyframes: { '0%': REST, '18%': pose(0, 0.8, 0.8), '60%': pose(0, 1.06, 1.06), '100%': REST },
@@ -46,7 +46,7 @@ export const MOTIONS = {
     },
     flapRightWing: swing('26% 62%', -18, 320, 6),
     flapLeftWing: swing('74% 62%', 18, 320, 6),
-    sway: swing('50% 28%', 7, 2600, 4),
+    sway: swing('50% 28%', 7, 2400, 2),
     lean: swing('50% 95%', -3, 3200, 1),
 } satisfies Record<string, MotionScript>;
 
