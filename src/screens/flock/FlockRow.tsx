@@ -30,14 +30,12 @@ export function FlockRow({
     const status = todayTenths
         ? words.grams(todayTenths) + change
         : words.t(skipped ? 'flock.skipped' : 'common.notWeighed');
-    const worries = verdict
-        ? [...verdict.reasons.map((reason) => describeReason(reason, bird, words)), describeAdvice(verdict, words)]
-        : [];
+    const reasons = verdict?.reasons.map((reason) => describeReason(reason, bird, words)) ?? [];
     return (
         <ListRow
             {...rest}
-            label={bird.name}
-            detail={[status, ...worries].join('\n')}
+            label={verdict ? `${bird.name}: ${describeAdvice(verdict, words)}` : bird.name}
+            detail={[status, ...reasons].join('\n')}
             picture={<BirdAvatar bird={bird} size={40} />}
             trailing={
                 verdict ? (

@@ -37,6 +37,7 @@ export function FlockScreen(): ReactNode {
 
     const left = members.filter(({ todayTenths }) => todayTenths === null).length;
     const worrying = members.filter(({ verdict }) => verdict).map(({ bird }) => bird.name);
+    const needsVet = members.some(({ verdict }) => verdict && verdict.level !== 'watch');
 
     return (
         <Screen
@@ -57,7 +58,7 @@ export function FlockScreen(): ReactNode {
                         )}
                         {worrying.length > 0 && (
                             <Notice
-                                tone="caution"
+                                tone={needsVet ? 'danger' : 'caution'}
                                 text={t('flock.needLook', { names: list(worrying) })}
                                 testID="flock-worry"
                             />
