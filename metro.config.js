@@ -4,4 +4,10 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite runs as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
 
+// Settings are compiled into the code, and Metro's cache would otherwise hand one build's to the next.
+const settings = Object.entries(process.env).filter(
+    ([name, value]) => name.startsWith('EXPO_PUBLIC_SUPABASE_') && value,
+);
+config.cacheVersion += settings.sort().join();
+
 module.exports = config;

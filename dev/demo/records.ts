@@ -11,6 +11,9 @@ export interface DemoEntry extends Partial<EntryValues> {
 }
 
 export interface DemoBird extends Partial<BirdDetails> {
+    id?: string;
+    /** Draws it a picture of its own. */
+    avatar?: boolean;
     entries?: DemoEntry[];
 }
 
