@@ -43,9 +43,10 @@ export function keepPosts(news: PostNews[]): Promise<GalleryPost[]> {
         );
         await runInBatches(
             db,
-            posts.filter((post) => post.mine).map((post) => [post.postId, post.likeCount]),
+            posts.filter((post) => post.mine).map((post) => [post.postId, post.likeCount, post.liked]),
             (values) =>
-                `INSERT INTO like_tallies (subject, likes) VALUES ${values} ON CONFLICT DO UPDATE SET likes = excluded.likes`,
+                `INSERT INTO like_tallies (subject, likes, liked) VALUES ${values}
+                 ON CONFLICT DO UPDATE SET likes = excluded.likes, liked = excluded.liked`,
         );
         return posts;
     });

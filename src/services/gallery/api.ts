@@ -83,6 +83,8 @@ export function createApi(onSignedIn: (userId: string) => Promise<void>): Galler
         nextWish: () => (lastWish = Math.max(Date.now(), lastWish + 1)),
         async read(name, body) {
             const personal = name === 'gallery/my-uploads' || ('order' in body && body.order === 'liked');
+            // Offline, a refresh would only keep the keeper waiting.
+            if (personal && !isOnline()) throw new GalleryFault('unreachable');
             const asVisitor = !personal && !(await hasSessionSoon());
             return { asVisitor, reply: await (asVisitor ? invoke(visitor, name, body) : call(name, body)) };
         },

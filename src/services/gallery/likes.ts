@@ -4,7 +4,7 @@ import type { GalleryApi } from './api';
 import type { Posts } from './posts';
 
 export interface Likes {
-    /** The keeper's last tap on a post, until the server has answered it. */
+    /** What a post's heart shows, for as long as the server has not confirmed it. */
     wishOf: (postId: string) => boolean | undefined;
     subscribe: (listener: () => void) => () => void;
     /** Shows at once. If the heart has to be put back, the first tap of the run rejects with the cause. */
@@ -18,8 +18,8 @@ export interface Likes {
 
 export function createLikes(api: Pick<GalleryApi, 'call' | 'nextWish'>, posts: Posts): Likes {
     const wishes = new Map<string, boolean>();
-    /** Posts with a request whose reply was lost: it may have counted, or may yet. */
-    const doubtful = new Set<string>();
+    /** Posts with a request whose reply was lost, so it may have counted or may yet, and where their heart was left. */
+    const doubtful = new Map<string, boolean | undefined>();
     const turns = new Map<string, Promise<void>>();
     const listeners = new Set<() => void>();
     const announce = (): void => listeners.forEach((listener) => listener());
@@ -36,12 +36,12 @@ export function createLikes(api: Pick<GalleryApi, 'call' | 'nextWish'>, posts: P
     async function send(postId: string, liked: boolean): Promise<GalleryFault | null> {
         try {
             const reply = await api.call('gallery/set-liked', { postId, liked, wish: api.nextWish() });
-            doubtful.delete(postId);
             await posts.take([reply]);
+            doubtful.delete(postId);
             return reply.liked === liked ? null : new GalleryFault('unavailable');
         } catch (error) {
             const code = faultCodeOf(error);
-            if (code === 'unreachable' || code === 'unavailable') doubtful.add(postId);
+            if (code === 'unreachable' || code === 'unavailable') doubtful.set(postId, doubtful.get(postId));
             if (code === 'notFound') {
                 doubtful.delete(postId);
                 posts.renew(postId).catch(() => undefined);
@@ -52,27 +52,32 @@ export function createLikes(api: Pick<GalleryApi, 'call' | 'nextWish'>, posts: P
 
     /** Sends what the heart shows, which undoes the lost request if it counted and voids it if it comes late. */
     function settleOne(postId: string): void {
-        inTurn(postId, async () => {
-            const post = await posts.get(postId);
-            if (post && doubtful.has(postId) && !wishes.has(postId)) await send(postId, post.liked);
-        }).catch(() => undefined);
+        void inTurn(postId, async () => {
+            const shown = doubtful.get(postId);
+            if (shown === undefined || wishes.has(postId)) return;
+            await send(postId, shown);
+            announce();
+        });
     }
 
     async function sendLastWish(postId: string): Promise<void> {
         const liked = wishes.get(postId);
         if (liked === undefined) return;
         const fault = await send(postId, liked);
-        // A page may have shown meanwhile that the like did count.
-        const failed = fault && (await posts.get(postId).catch(() => null))?.liked !== liked;
+        // Even after a fault: a page may have shown meanwhile that the like did count.
+        const known = (await posts.get(postId).catch(() => null))?.liked;
         if (wishes.get(postId) !== liked) return sendLastWish(postId);
         wishes.delete(postId);
+        if (doubtful.has(postId)) {
+            doubtful.set(postId, known);
+            settleOne(postId);
+        }
         announce();
-        if (doubtful.has(postId)) settleOne(postId);
-        if (failed) throw fault;
+        if (fault && known !== liked) throw fault;
     }
 
     return {
-        wishOf: (postId) => wishes.get(postId),
+        wishOf: (postId) => wishes.get(postId) ?? doubtful.get(postId),
         subscribe(listener) {
             listeners.add(listener);
             return () => listeners.delete(listener);
@@ -83,7 +88,7 @@ export function createLikes(api: Pick<GalleryApi, 'call' | 'nextWish'>, posts: P
             announce();
             if (!underWay) await inTurn(postId, () => sendLastWish(postId));
         },
-        settle: () => [...doubtful].filter((postId) => !turns.has(postId)).forEach(settleOne),
+        settle: () => [...doubtful.keys()].filter((postId) => !turns.has(postId)).forEach(settleOne),
         answered: () => Promise.allSettled([...turns.values()]),
         forget() {
             wishes.clear();

@@ -35,11 +35,18 @@ CREATE TABLE reported_posts (post_id TEXT PRIMARY KEY) STRICT;
 CREATE TABLE like_tallies (
     subject TEXT PRIMARY KEY,
     likes INTEGER NOT NULL,
+    liked INTEGER NOT NULL DEFAULT 0,
     shown INTEGER NOT NULL DEFAULT 0,
     seen INTEGER NOT NULL DEFAULT 0
 ) STRICT;
 CREATE TRIGGER tally_changed AFTER UPDATE OF likes ON like_tallies WHEN new.subject <> 'total'
 BEGIN UPDATE like_tallies SET likes = max(0, likes + new.likes - old.likes) WHERE subject = 'total'; END;
+-- The keeper's own like is no news to them.
+CREATE TRIGGER own_like_changed AFTER UPDATE OF liked ON like_tallies WHEN new.liked <> old.liked
+BEGIN
+    UPDATE like_tallies SET shown = max(0, shown + new.liked - old.liked), seen = max(0, seen + new.liked - old.liked)
+    WHERE subject IN (new.subject, 'total');
+END;
 CREATE TRIGGER tally_removed AFTER DELETE ON like_tallies
 BEGIN
     UPDATE like_tallies
