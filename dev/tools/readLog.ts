@@ -50,7 +50,7 @@ function printLog(path: string): void {
     const notices = noticesOf(log, reading);
     if (notices.length) console.error(notices.join('\n'));
     if (!reading.birds.length) throw new LogRefusal('noRecords');
-    process.stdout.write(writeCsv(reading.birds));
+    process.stdout.write(writeCsv(reading.birds.sort((a, b) => a.name.localeCompare(b.name, 'en'))));
 }
 
 try {

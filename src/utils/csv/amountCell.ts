@@ -4,6 +4,7 @@ import type { TenthsRange } from '@/types/diary';
 import { isGramsWithin, numberReadings, type NumberReading } from '@/utils/grams';
 import { westernDigits } from '@/utils/text';
 
+import { readText } from './cellText';
 import type { Spelled } from './spelling';
 import { unitNamed } from './vocabulary';
 
@@ -27,7 +28,7 @@ function numbersIn(text: string): NumberReading[] {
 
 export function readAmountCell(text: string, unit: MassUnit, range: TenthsRange): AmountCell {
     const [, number = '', word = ''] =
-        (text.length <= LONGEST_AMOUNT && NUMBER_THEN_WORD.exec(westernDigits(text))) || [];
+        (text.length <= LONGEST_AMOUNT && NUMBER_THEN_WORD.exec(westernDigits(readText(text)))) || [];
     const ownUnit = word ? unitNamed(word) : null;
     const readings: AmountCell['readings'] = {};
     for (const { value, decimalMark } of word && !ownUnit ? [] : numbersIn(number)) {

@@ -5,6 +5,7 @@
 export const FORMULA_START = /^'*[=+\-@＝＋－＠]/;
 
 const CONTROL_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f]/g;
+const NO_BREAK_SPACES = /[\u00a0\u202f]/g;
 
 export function withPlainLineEnds(text: string): string {
     return text.replace(/\r\n?/g, '\n');
@@ -12,7 +13,12 @@ export function withPlainLineEnds(text: string): string {
 
 /** Drops only differences that cannot be seen, and that editors and systems add on their own. */
 export function tidyText(text: string): string {
-    return text && withPlainLineEnds(text).replace(CONTROL_CHARACTERS, '').normalize('NFC').trim();
+    if (!text) return text;
+    return withPlainLineEnds(text)
+        .replace(CONTROL_CHARACTERS, '')
+        .replace(NO_BREAK_SPACES, ' ')
+        .normalize('NFC')
+        .trim();
 }
 
 export function readText(cell: string): string {

@@ -55,10 +55,7 @@ function numericReadings([first = '', second = '', third = '']: string[], today:
 }
 
 function readingsOf(text: string, { months, fillers }: DateWords, today: Day): Readings {
-    if (/^\d{5}([.,]\d+)?$/.test(text)) {
-        const serial = parseInt(text, 10);
-        return serial < FIRST_SERIAL ? {} : inEveryOrder(shiftDay(SERIAL_ZERO, serial));
-    }
+    if (/^\d{5}$/.test(text) && Number(text) >= FIRST_SERIAL) return inEveryOrder(shiftDay(SERIAL_ZERO, Number(text)));
     const numbers = /^(\d{4})(\d\d)(\d\d)$/.exec(text)?.slice(1) ?? text.match(/\d+/g) ?? [];
     const words = text.match(/[^\d\s.,/\\'()\u2010-\u2015-]+/g) ?? [];
     if (numbers.length === 3) return words.every((word) => fillers.has(word)) ? numericReadings(numbers, today) : {};

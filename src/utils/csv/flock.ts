@@ -22,17 +22,19 @@ interface SortedFlock {
 }
 
 /** The day's first weighing stands, since a bird is weighed before it has eaten. */
-function comesFirst(next: Sighting, held: Sighting): boolean {
+function comesFirst(next: Sighting, held: Sighting, newestFirst: boolean): boolean {
     const [nextWeighed, heldWeighed] = [next.record.weightTenths !== null, held.record.weightTenths !== null];
     if (nextWeighed !== heldWeighed) return nextWeighed;
-    return next.seconds !== null && held.seconds !== null && next.seconds < held.seconds;
+    if (next.seconds === null || held.seconds === null || next.seconds === held.seconds) return newestFirst;
+    return next.seconds < held.seconds;
 }
 
 function onePerDay(sightings: Sighting[], repeats: Sighting[]): CsvRecord[] {
+    const newestFirst = (sightings[0]?.record.date ?? '') > (sightings.at(-1)?.record.date ?? '');
     const days = new Map<Day, Sighting>();
     for (const next of sightings) {
         const held = days.get(next.record.date);
-        const replaces = !held || comesFirst(next, held);
+        const replaces = !held || comesFirst(next, held, newestFirst);
         if (replaces) days.set(next.record.date, next);
         if (held) repeats.push(replaces ? held : next);
     }

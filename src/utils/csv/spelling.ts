@@ -32,7 +32,11 @@ export function settleStyle<Style extends string, Value>(
         const valueCount = new Set(options.map(({ value }) => value)).size;
         if (valueCount > mostValues) [doubt, mostValues] = [{ text, options }, valueCount];
     }
-    return { style: doubt ? answer : fitting[0], doubt };
+    // Both marks fit 1,250 kg, but only one makes it a bird's weight.
+    const isPossible = (style: Style): boolean =>
+        fitting.length === 1 ||
+        readable.every(({ readings, possible }) => possible.some((value) => value === readings[style]));
+    return { style: doubt ? answer : fitting.find(isPossible), doubt };
 }
 
 export function valueIn<Style extends string, Value>(

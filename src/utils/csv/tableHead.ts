@@ -1,5 +1,6 @@
 import { NO_VALUE } from '@/constants/logWords';
 import type { LogColumn } from '@/types/csv';
+import { westernDigits } from '@/utils/text';
 
 import type { DateReader } from './dateCell';
 import { readHeading, unitInTitle } from './heading';
@@ -14,6 +15,21 @@ export function knownHeadingCount(row: string[] = []): number {
 
 const namesDate = (cell: string): boolean => readHeading(cell).role === 'date';
 
+/** Units, or birds' names under one "Weight" that spans their columns. */
+function continuesHeadings(headings: string[], under: string[] = []): boolean {
+    const fits = (cell: string, heading: string = ''): boolean =>
+        !cell ||
+        !heading ||
+        readHeading(heading).role === 'weight' ||
+        readHeading(cell).role === 'weight' ||
+        /yy/i.test(cell);
+    return (
+        under.some(Boolean) &&
+        !/\d/.test(westernDigits(under.join())) &&
+        under.every((cell, column) => fits(cell, headings[column]))
+    );
+}
+
 /** The row of headings, past any title, and a row of units or names under it. None where the table starts bare. */
 export function findHeadingRows(rows: string[][], readDate: DateReader): number[] {
     const isDate = (cell: string): boolean => readDate(cell).possible.length > 0;
@@ -25,9 +41,7 @@ export function findHeadingRows(rows: string[][], readDate: DateReader): number[
         .map((row) => ({ ...row, known: knownHeadingCount(row.cells) }))
         .sort((a, b) => b.known - a.known || a.index - b.index);
     if (named) {
-        const under = rows[named.index + 1] ?? [];
-        const continues = under.length > 0 && !/\d/.test(under.join()) && !under.some(isDate);
-        return continues ? [named.index, named.index + 1] : [named.index];
+        return continuesHeadings(named.cells, rows[named.index + 1]) ? [named.index, named.index + 1] : [named.index];
     }
 
     const firstDated = top.find(({ cells, dateAt }) => dateAt >= 0 && cells.filter(Boolean).length > 1);

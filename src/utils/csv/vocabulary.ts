@@ -18,6 +18,8 @@ export function unitNamed(word: string): MassUnit | null {
     return UNITS.get(foldText(word)) ?? null;
 }
 
+const MOST_REMEMBERED = 100_000;
+
 /** A log repeats the same few dates, weights and words, so each is worked out once. */
 export function remembered<Result extends object | string | null>(
     work: (text: string) => Result,
@@ -25,7 +27,9 @@ export function remembered<Result extends object | string | null>(
     const results = new Map<string, Result>();
     return (text) => {
         let result = results.get(text);
-        if (result === undefined) results.set(text, (result = work(text)));
+        if (result !== undefined) return result;
+        if (results.size >= MOST_REMEMBERED) results.clear();
+        results.set(text, (result = work(text)));
         return result;
     };
 }
