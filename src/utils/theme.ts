@@ -38,7 +38,11 @@ export function colorsOf(themeColor: ThemeColor, dark: boolean): Colors {
         accentWash,
         onAccent: tinycolor.mostReadable(accent, [PAPER, INK]).toHexString(),
         accentUnderside: tinycolor.mix(accent, INK, 28).toHexString(),
-        link: readableOn([surfaces.field, accentWash], accent, surfaces.text),
+        link: readableOn(
+            [surfaces.field, accentWash, surfaces.dangerWash, surfaces.cautionWash],
+            accent,
+            surfaces.text,
+        ),
         glow: glowOf(accent),
         glowPartner: glowOf(ACCENTS[GLOW_PARTNERS[themeColor]]),
         ink: INK,
