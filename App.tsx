@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { CrashGuard } from '@/components/CrashGuard';
 import { Directed } from '@/components/Directed';
 import { MessageHost } from '@/components/MessageHost';
+import { PhoneFollowers } from '@/components/PhoneFollowers';
 import { SettingsProvider } from '@/context/SettingsContext';
 import { ThemeProvider, useTheme } from '@/context/ThemeContext';
 import { TodayProvider } from '@/context/TodayContext';
@@ -61,6 +62,7 @@ function Shell({ draft }: Pick<Startup, 'draft'>): ReactNode {
     return (
         <Directed>
             <StatusBar style={dark ? 'light' : 'dark'} />
+            <PhoneFollowers />
             <MessageHost>
                 <AppNavigator draft={draft} />
             </MessageHost>

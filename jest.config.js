@@ -10,6 +10,7 @@ const STAND_INS = {
     '^expo-image-picker$': 'imagePicker',
     '^expo-localization$': 'localization',
     '^expo-network$': 'network',
+    '^expo-notifications$': 'notifications',
     '^expo-print$': 'print',
     '^expo-sharing$': 'sharing',
     '^@react-native-community/datetimepicker$': 'dateTimePicker',

@@ -7,7 +7,10 @@ import { BirdAvatar } from './BirdAvatar';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Sheet } from './Sheet';
 
-export interface Option<Value> extends Pick<ListRowProps, 'label' | 'detail' | 'picture' | 'icon'> {
+export interface Option<Value> extends Pick<
+    ListRowProps,
+    'label' | 'detail' | 'picture' | 'icon' | 'accessibilityLanguage' | 'testID'
+> {
     value: Value;
 }
 
@@ -17,9 +20,18 @@ interface OptionSheetProps<Value> {
     value: Value | undefined;
     onChange: (value: Value) => void;
     onClose: () => void;
+    /** Under the options. */
+    children?: ReactNode;
 }
 
-export function OptionSheet<Value>({ title, options, value, onChange, onClose }: OptionSheetProps<Value>): ReactNode {
+export function OptionSheet<Value>({
+    title,
+    options,
+    value,
+    onChange,
+    onClose,
+    children,
+}: OptionSheetProps<Value>): ReactNode {
     return (
         <Sheet title={title} onClose={onClose}>
             {options.map(({ value: offered, ...row }, index) => (
@@ -34,6 +46,7 @@ export function OptionSheet<Value>({ title, options, value, onChange, onClose }:
                     }}
                 />
             ))}
+            {children}
         </Sheet>
     );
 }

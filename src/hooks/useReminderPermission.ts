@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -7,6 +7,8 @@ import { askReminderPermission, isReminderAllowed } from '@/services/reminder/re
 
 import { useSingleRun } from './useSingleRun';
 
+const queryKey = ['reminderAllowed'];
+
 interface ReminderPermission {
     /** The reminder is on, and the phone will not show it. */
     refused: boolean;
@@ -14,15 +16,18 @@ interface ReminderPermission {
 }
 
 export function useReminderPermission(reminderOn: boolean): ReminderPermission {
+    const client = useQueryClient();
     const { t } = useWords();
     const { data: allowed, refetch } = useQuery({
-        queryKey: ['reminderAllowed'],
+        queryKey,
         queryFn: isReminderAllowed,
         enabled: reminderOn,
         staleTime: 0,
     });
     const { run: request, running: asking } = useSingleRun(async () => {
         await askReminderPermission(t);
+        // A first check that began before the answer would otherwise be taken for this one.
+        await client.cancelQueries({ queryKey });
         await refetch();
     });
 

@@ -8,6 +8,7 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { DraftPlace } from '@/services/diary/drafts';
 import type { StackRoutes, TabRoutes } from '@/types/routes';
 
+import { useDiaryLinks } from './links';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
 
@@ -36,6 +37,7 @@ export function AppNavigator({ draft }: AppNavigatorProps): ReactNode {
     const { colors, dark, isRtl } = useTheme();
     const reducedMotion = useReducedMotion();
     const navigation = useNavigationContainerRef();
+    useDiaryLinks(navigation);
     const theme = useMemo(
         () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.page } }),
         [dark, colors.page],

@@ -9,7 +9,7 @@ import type { PickedFile } from './files';
 export type GuideTopic = 'weight' | 'body' | 'diet' | 'vet';
 
 export type TabRoutes = {
-    Diary: { birdId?: string } | undefined;
+    Diary: undefined;
     Charts: undefined;
     Gallery: undefined;
     Guide: undefined;

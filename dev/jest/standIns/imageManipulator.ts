@@ -8,8 +8,14 @@ export const SaveFormat = { JPEG: 'jpeg', PNG: 'png', WEBP: 'webp' };
 
 class Context {
     private size: { width?: number | null; height?: number | null } = {};
+    private cropped: Partial<Picture> = {};
 
     constructor(private readonly uri: string) {}
+
+    crop({ width, height }: Pick<Picture, 'width' | 'height'>): this {
+        this.cropped = { width, height };
+        return this;
+    }
 
     resize(size: Context['size']): this {
         this.size = size;
@@ -17,7 +23,7 @@ class Context {
     }
 
     async renderAsync(): Promise<object> {
-        const source = pictureOf(await new File(this.uri).bytes());
+        const source = { ...pictureOf(await new File(this.uri).bytes()), ...this.cropped };
         const ratio = source.width / source.height;
         const width = this.size.width ?? Math.round((this.size.height ?? source.height) * ratio);
         const height = this.size.height ?? Math.round(width / ratio);

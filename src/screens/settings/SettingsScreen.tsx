@@ -6,22 +6,18 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Screen, ScreenScroll } from '@/components/Screen';
-import { SwitchRow } from '@/components/SwitchRow';
-import { useSettings } from '@/context/SettingsContext';
 import { useWords } from '@/context/WordsContext';
+import { isGalleryConfigured } from '@/services/gallery/config';
 
 import { BackupRows } from './BackupRows';
-import { DeleteGalleryDataRow } from './DeleteGalleryDataRow';
+import { GalleryCard } from './GalleryCard';
 import { GeneralCard } from './GeneralCard';
 import { ImportRow } from './ImportRow';
 import { LookCard } from './LookCard';
-import { useChangeSettings } from './useChangeSettings';
 
 export function SettingsScreen(): ReactNode {
     const { t } = useWords();
     const navigation = useNavigation();
-    const settings = useSettings();
-    const change = useChangeSettings();
     return (
         <Screen title={t('tabs.Settings')} testID="settings">
             <ScreenScroll>
@@ -37,17 +33,7 @@ export function SettingsScreen(): ReactNode {
                     />
                     <ImportRow last />
                 </Card>
-                <Card flush title={t('tabs.Gallery')}>
-                    <SwitchRow
-                        icon="cloud-upload-outline"
-                        label={t('settings.autoShare')}
-                        detail={t('settings.autoShareHint')}
-                        value={settings.autoShare}
-                        onChange={(autoShare) => change({ autoShare })}
-                        testID="auto-share"
-                    />
-                    <DeleteGalleryDataRow last />
-                </Card>
+                {isGalleryConfigured() && <GalleryCard />}
                 <Card title={t('settings.privacy')}>
                     <AppText>{t('settings.privacyDiary')}</AppText>
                     <AppText>{t('settings.privacyGallery')}</AppText>

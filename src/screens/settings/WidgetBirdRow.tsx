@@ -1,59 +1,32 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 
-import { BirdAvatar } from '@/components/BirdAvatar';
-import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
-import { Sheet } from '@/components/Sheet';
-import { SIZE } from '@/constants/layout';
+import { birdOptions } from '@/components/OptionSheet';
 import { useSettings } from '@/context/SettingsContext';
 import { useWords } from '@/context/WordsContext';
-import { useBird, useBirds } from '@/hooks/useBirds';
+import { useBirds } from '@/hooks/useBirds';
 
+import { OptionRow } from './OptionRow';
 import { SettingBlock } from './SettingBlock';
 import { useChangeSettings } from './useChangeSettings';
 
 export function WidgetBirdRow(): ReactNode {
     const { t } = useWords();
     const birds = useBirds();
-    const widgetBird = useBird(useSettings().widgetBirdId ?? undefined);
+    const settings = useSettings();
     const change = useChangeSettings();
-    const [open, setOpen] = useState(false);
-    const choose = (widgetBirdId: string | null): void => {
-        setOpen(false);
-        change({ widgetBirdId });
-    };
-
     return (
-        <>
-            <ListRow
-                icon="grid-outline"
-                label={t('settings.widgetBird')}
-                detail={widgetBird?.name ?? t('settings.diaryBird')}
-                onPress={() => setOpen(true)}
-                testID="open-widget-bird"
-            />
-            {open && (
-                <Sheet title={t('settings.widgetBird')} onClose={() => setOpen(false)}>
-                    <View role="radiogroup" aria-label={t('settings.widgetBird')}>
-                        <ListRow label={t('settings.diaryBird')} chosen={!widgetBird} onPress={() => choose(null)} />
-                        {birds.map((bird) => (
-                            <ListRow
-                                key={bird.id}
-                                label={bird.name}
-                                detail={bird.archived ? t('birds.archived') : undefined}
-                                picture={<BirdAvatar bird={bird} size={SIZE.target} />}
-                                chosen={bird === widgetBird}
-                                onPress={() => choose(bird.id)}
-                                testID="widget-bird"
-                            />
-                        ))}
-                    </View>
-                    <SettingBlock last>
-                        <Notice text={t('settings.widgetHint')} />
-                    </SettingBlock>
-                </Sheet>
-            )}
-        </>
+        <OptionRow<string | null>
+            icon="apps-outline"
+            label={t('settings.widgetBird')}
+            options={[{ value: null, label: t('settings.diaryBird') }, ...birdOptions(birds, t)]}
+            value={birds.find(({ id }) => id === settings.widgetBirdId)?.id ?? null}
+            onChange={(widgetBirdId) => change({ widgetBirdId })}
+            testID="open-widget-bird"
+        >
+            <SettingBlock last>
+                <Notice text={t('settings.widgetHint')} />
+            </SettingBlock>
+        </OptionRow>
     );
 }

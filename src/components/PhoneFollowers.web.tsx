@@ -1,0 +1,4 @@
+/** A browser has no widget and no reminder. */
+export function PhoneFollowers(): null {
+    return null;
+}

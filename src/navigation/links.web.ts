@@ -1,0 +1,2 @@
+/** Only the phone's widget links into the app. */
+export function useDiaryLinks(): void {}
