@@ -7,17 +7,17 @@ import { ScreenScroll } from '@/components/Screen';
 import { Segments } from '@/components/Segments';
 import { Loaded } from '@/components/States';
 import { CONDITIONS, SONG_LEVELS } from '@/constants/health';
-import { OUTLINE, SIZE, SPACE } from '@/constants/layout';
+import { OUTLINE, SPACE } from '@/constants/layout';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/context/WordsContext';
 import { useHistoryMonth } from '@/hooks/useHistory';
 import type { Day } from '@/types/diary';
 import type { HistoryItem } from '@/types/history';
-import { DAYS_PER_WEEK, monthStart } from '@/utils/calendar';
+import { monthStart } from '@/utils/calendar';
 
 import { conditionMark, songMark, UNLOGGED_MARK, type Mark } from './marks';
 import { MarkTag } from './MarkTag';
-import { MonthGrid } from './MonthGrid';
+import { MonthGrid, WEEK_WIDTH } from './MonthGrid';
 import { MonthStepper } from './MonthStepper';
 
 const ASPECTS = {
@@ -75,6 +75,6 @@ export function HistoryCalendar({ birdId, onOpen }: HistoryCalendarProps): React
 
 const styles = StyleSheet.create({
     // On a narrow phone it reaches into the gutters, so that each day keeps a full target.
-    card: { alignSelf: 'center', width: '100%', minWidth: DAYS_PER_WEEK * SIZE.target + 2 * OUTLINE.card },
+    card: { alignSelf: 'center', width: '100%', minWidth: WEEK_WIDTH + 2 * OUTLINE.card },
     legend: { padding: SPACE.fields, justifyContent: 'center' },
 });

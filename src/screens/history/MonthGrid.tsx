@@ -3,17 +3,19 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { OUTLINE, SPACE } from '@/constants/layout';
+import { OUTLINE, SIZE, SPACE } from '@/constants/layout';
 import { themedStyles } from '@/context/ThemeContext';
 import { useWords } from '@/context/WordsContext';
 import type { HistoryMonth } from '@/hooks/useHistory';
 import type { Day } from '@/types/diary';
 import type { HistoryItem } from '@/types/history';
-import { monthStart, weeksOf } from '@/utils/calendar';
+import { DAYS_PER_WEEK, monthStart, weeksOf } from '@/utils/calendar';
 import { dateOf } from '@/utils/days';
 
 import { CalendarDay } from './CalendarDay';
 import type { Mark } from './marks';
+
+export const WEEK_WIDTH = DAYS_PER_WEEK * SIZE.target;
 
 interface MonthGridProps {
     month: HistoryMonth;
@@ -59,6 +61,6 @@ export function MonthGrid({ month: { firstDay, items }, markOf, onOpen }: MonthG
 
 const useStyles = themedStyles(({ colors }) => ({
     grid: { paddingTop: SPACE.tight, borderTopColor: colors.rule, borderTopWidth: OUTLINE.control },
-    week: { flexDirection: 'row' },
+    week: { flexDirection: 'row', alignSelf: 'center', width: '97%', minWidth: WEEK_WIDTH },
     column: { flex: 1, paddingBottom: 4 },
 }));

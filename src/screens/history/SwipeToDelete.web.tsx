@@ -24,16 +24,17 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
         setOpen(true);
         void onDelete().finally(() => setOpen(false));
     };
+    const distanceOf = ({ clientX }: PointerEvent): number => (clientX - (downAt.current ?? clientX)) * towardStart;
     const drag = (event: PointerEvent): void => {
-        if (downAt.current === null || !event.buttons) return;
-        const distance = (event.clientX - downAt.current) * towardStart;
-        if (!pulled && distance < SWIPE.begins) return;
+        if (!event.buttons) downAt.current = null;
+        if (!pulled && distanceOf(event) < SWIPE.begins) return;
         // Once captured, letting go is no click on the row.
         event.currentTarget.setPointerCapture(event.pointerId);
-        setPulled(Math.max(0, distance));
+        setPulled(Math.max(0, distanceOf(event)));
     };
     const letGo = (event: PointerEvent): void => {
-        if (event.type === 'pointerup' && pulled >= SWIPE.asks) ask();
+        // Not `pulled`: a quick swipe ends before its moves are drawn.
+        if (event.type === 'pointerup' && distanceOf(event) >= SWIPE.asks) ask();
         downAt.current = null;
         setPulled(0);
     };

@@ -33,7 +33,8 @@ export function BackupContents({ backup: { head, records, photoCount } }: Backup
                             <AppText bold>{name}</AppText>
                             <AppText quiet size="caption">
                                 {t('history.count', { count: own?.count ?? 0 })}
-                                {own && `\n${day(own.from, 'full')} – ${day(own.to, 'full')}`}
+                                {own && `\n${day(own.from, 'full')}`}
+                                {own && own.count > 1 && ` – ${day(own.to, 'full')}`}
                             </AppText>
                         </View>
                     </Row>
