@@ -38,7 +38,8 @@ export async function decodeJpeg(jpeg: Uint8Array<ArrayBuffer>): Promise<Picture
 export async function makeThumbnail(picture: Picture): Promise<Uint8Array> {
     await initEncoder({ module: await compile('mozjpeg_enc.wasm') });
     for (const { edge, quality } of THUMBNAIL_STEPS) {
-        const jpeg = await encode(resize(picture, edge, edge, centreSquare(picture)), { quality, progressive: false });
+        const square = resize(picture, edge, edge, centreSquare(picture));
+        const jpeg = await encode(square, { quality, baseline: true, progressive: false });
         if (jpeg.byteLength <= MAX_THUMBNAIL_BYTES) return new Uint8Array(jpeg);
     }
     throw new Error('No thumbnail was small enough');

@@ -6,15 +6,18 @@ import { scorePicture, type Scores } from './scorePicture.ts';
 export type Verdict = { rejection: RejectionReason } | { rejection: null; photo: Uint8Array; thumbnail: Uint8Array };
 
 // docs/moderation.md gives what these thresholds let through and turn away.
-const UNSAFE_FROM = 0.7;
-const PERSON_FROM = 0.65;
-const BIRD_FROM = 0.1;
+const BIRD = { possible: 0.11, seen: 0.2 };
+// The hand that holds a bird counts as a person to the detector.
+const PERSON = { seen: 0.55, subject: 0.65, subjectBesideBird: 0.8 };
+// Pale plumage and wood shavings look like skin to the safety model.
+const UNSAFE = { likely: 0.7, birdAlone: 0.9 };
 
 export function rejectionFor({ unsafe, person, bird }: Scores): RejectionReason | null {
     if (![unsafe, person, bird].every(Number.isFinite)) throw new Error('The models gave no scores');
-    if (unsafe >= UNSAFE_FROM) return 'unsafe';
-    if (person >= PERSON_FROM) return 'person';
-    return bird >= BIRD_FROM ? null : 'noBird';
+    const birdSeen = bird >= BIRD.seen;
+    if (unsafe >= (birdSeen && person < PERSON.seen ? UNSAFE.birdAlone : UNSAFE.likely)) return 'unsafe';
+    if (person >= (birdSeen ? PERSON.subjectBesideBird : PERSON.subject)) return 'person';
+    return bird >= BIRD.possible ? null : 'noBird';
 }
 
 /** Throws, and so decides nothing, if the codec or a model cannot run. */
