@@ -17,10 +17,10 @@ language sql immutable set search_path = '' as $$
     select 'incoming/' || owner_id || '/' || post_id || '.jpg'
 $$;
 
-create function gallery.may_upload(path text) returns boolean
+create function gallery.may_upload(new_path text) returns boolean
 language sql stable security definer set search_path = '' as $$
-    select path ~ ('^incoming/' || auth.uid() || '/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}\.jpg$')
-        and (select count(*) from gallery.files_in('incoming/' || auth.uid()))
+    select new_path ~ ('^incoming/' || auth.uid() || '/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}\.jpg$')
+        and (select count(*) from gallery.files_in('incoming/' || auth.uid()) where path <> new_path)
             < (select maximum from gallery.limits where name = 'waiting_files')
 $$;
 
