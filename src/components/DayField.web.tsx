@@ -12,14 +12,15 @@ import { FieldFrame, useFieldStyles } from './FieldFrame';
 export function DayField({ value, onChange, onClear, latest, testID, ...frame }: DayFieldProps): ReactNode {
     const styles = useFieldStyles();
     const { colors, fonts } = useTheme();
-    // A half-typed date is shown, but not passed on.
+    // What is typed stays until it is whole and has been taken: putting the old value back would restart the typing.
     const [unfinished, setUnfinished] = useState<string | null>(null);
 
-    const take = (typed: string): void => {
-        const whole = isDay(typed) && typed >= EARLIEST_DAY;
-        setUnfinished(whole ? null : typed);
-        if (whole) onChange(typed);
-        else if (!typed) onClear?.();
+    const take = async (typed: string): Promise<void> => {
+        setUnfinished(typed);
+        if (!typed) onClear?.();
+        if (!isDay(typed) || typed < EARLIEST_DAY) return;
+        await onChange(typed);
+        setUnfinished((shown) => (shown === typed ? null : shown));
     };
     const look: CSSProperties = {
         flex: 1,

@@ -41,6 +41,10 @@ export function changedFields(opened: EntryForm, form: EntryForm): (keyof EntryF
     return fields.filter((field) => JSON.stringify(opened[field]) !== JSON.stringify(form[field]));
 }
 
+export function onlyDateChanged(opened: EntryForm, form: EntryForm): boolean {
+    return changedFields(opened, form).every((field) => field === 'date');
+}
+
 export function entryValuesOf(form: EntryForm, weightTenths: Tenths | null): EntryValues {
     const { condition, songLevel, note, signs, events } = form;
     const passedSigns = form.passedSigns.filter((sign) => signs.includes(sign));

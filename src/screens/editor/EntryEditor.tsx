@@ -14,12 +14,12 @@ import type { Bird, Day } from '@/types/diary';
 import type { EntryForm } from '@/types/entryForm';
 import { changedFields, openEntryForm } from '@/utils/entryForm';
 
-import { EntryDayField } from './EntryDayField';
-import { FoodField, NoteField } from './EntryTextFields';
+import { EntryDayField, FoodField, NoteField } from './EntryFields';
 import { PhotosField } from './PhotosField';
 import { SignsField } from './SignsField';
 import { useDraftKeeper } from './useDraftKeeper';
 import type { EditorOpening } from './useEditorOpening';
+import { useEntryDay } from './useEntryDay';
 import { useEntryPhotos } from './useEntryPhotos';
 import { useEntrySaving } from './useEntrySaving';
 import { WeightField } from './WeightField';
@@ -38,7 +38,6 @@ export function EntryEditor({ bird, opening, weigh, openDay }: EntryEditorProps)
     const autoShare = useSettings().autoShare && isGalleryConfigured();
     const { place, stored } = opening;
     const [opened] = useState(() => openEntryForm({ date: place.date, stored, weigh, autoShare }, words));
-    const [previous, setPrevious] = useState(opening.previous);
 
     const form = useForm<EntryForm>({ defaultValues: { ...opened, ...opening.draft } });
     const { control } = form;
@@ -46,12 +45,19 @@ export function EntryEditor({ bird, opening, weigh, openDay }: EntryEditorProps)
     const draft = useDraftKeeper(place, form, opened);
     const guard = useLeaveGuard(changed, draft.discard);
     const photos = useEntryPhotos(form, draft, Boolean(opening.draft));
-    const store = useEntrySaving({ form, opened, opening, previous, draft, birdName: bird.name });
+    const day = useEntryDay({
+        form,
+        opened,
+        opening,
+        confirmDiscard: guard.confirmDiscard,
+        openDay: (other) => draft.discard().then(() => openDay(other)),
+    });
+    const store = useEntrySaving({ form, opened, opening, draft, birdName: bird.name });
     const deleteEntry = useEntryDeletion();
 
     const save = useSingleRun(async () => {
         await photos.settled();
-        if (!guard.hasLeft() && (await store())) guard.leave();
+        if (!guard.hasLeft() && (await day.settled()) && (await store())) guard.leave();
     }, t('failure.notSaved'));
     const remove = useSingleRun(async () => {
         if (!(await deleteEntry(bird.id, place.date))) return;
@@ -79,19 +85,12 @@ export function EntryEditor({ bird, opening, weigh, openDay }: EntryEditorProps)
             <ScreenScroll form>
                 <WeightField
                     control={control}
-                    previous={previous}
+                    previous={day.previous}
                     speciesId={bird.speciesId}
                     focused={opened.weight === null}
                     onSubmit={save.run}
                 />
-                <EntryDayField
-                    form={form}
-                    opened={opened}
-                    opening={opening}
-                    confirmDiscard={guard.confirmDiscard}
-                    onPrevious={setPrevious}
-                    openDay={(day) => draft.discard().then(() => openDay(day))}
-                />
+                <EntryDayField control={control} storedDay={stored?.date} onChoose={day.choose} />
                 <Controller
                     control={control}
                     name="condition"

@@ -5,11 +5,12 @@ import { useMessages } from '@/context/MessageContext';
 import { useWords } from '@/context/WordsContext';
 import { useSlipCheck } from '@/hooks/useSlipCheck';
 import { saveEntry } from '@/services/diary/entries';
+import { loadWeighingBefore } from '@/services/diary/weighings';
 import type { Tenths } from '@/types/diary';
 import type { EntryForm } from '@/types/entryForm';
 import type { Weighing } from '@/types/warnings';
 import { isBlank } from '@/utils/entry';
-import { changedFields, entryValuesOf, photoIdsToShare } from '@/utils/entryForm';
+import { entryValuesOf, onlyDateChanged, photoIdsToShare } from '@/utils/entryForm';
 import { readGrams } from '@/utils/grams';
 import { gramsFieldText } from '@/utils/gramsField';
 
@@ -20,7 +21,6 @@ interface Saving {
     form: UseFormReturn<EntryForm>;
     opened: EntryForm;
     opening: EditorOpening;
-    previous: Weighing | null;
     draft: DraftKeeper;
     birdName: string;
 }
@@ -32,7 +32,6 @@ export function useEntrySaving({
     form,
     opened,
     opening: { place, stored },
-    previous,
     draft,
     birdName,
 }: Saving): () => Promise<boolean> {
@@ -42,9 +41,9 @@ export function useEntrySaving({
     const checkSlip = useSlipCheck();
 
     // A keeper who came to write a note may not have weighed at all.
-    const settlePrefill = async (values: EntryForm): Promise<SettledWeight> => {
+    const settlePrefill = async (values: EntryForm, previous: Weighing | null): Promise<SettledWeight> => {
         if (!previous) return null;
-        if (changedFields(opened, values).every((field) => field === 'date')) return previous.tenths;
+        if (onlyDateChanged(opened, values)) return previous.tenths;
         const answer = await ask({
             title: t('editor.untouchedTitle', { name: birdName }),
             message: t('editor.untouchedMessage', { weight: words.grams(previous.tenths) }),
@@ -54,13 +53,16 @@ export function useEntrySaving({
         return ({ yes: previous.tenths, no: null, dismissed: 'cancelled' } as const)[answer];
     };
 
-    const settleTyped = async (text: string): Promise<SettledWeight> => {
+    const settleTyped = async (text: string, previous: Weighing | null): Promise<SettledWeight> => {
         const typed = readGrams(text, WEIGHT_RANGE).tenths ?? null;
         return typed === null || typed === stored?.weightTenths ? typed : checkSlip(typed, previous, birdName);
     };
 
     const store = async (filled: EntryForm): Promise<boolean> => {
-        const weight = await (filled.weight === null ? settlePrefill(filled) : settleTyped(filled.weight));
+        const previous = await loadWeighingBefore(place.birdId, filled.date);
+        const weight = await (filled.weight === null
+            ? settlePrefill(filled, previous)
+            : settleTyped(filled.weight, previous));
         if (weight === 'cancelled') return false;
         const { date, photos } = filled;
         const values = entryValuesOf(filled, weight);

@@ -1,15 +1,44 @@
 import type { ReactNode } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 
+import { DayField } from '@/components/DayField';
 import { FormTextField } from '@/components/FormTextField';
 import { FOOD_RANGE, MAX_NOTE_LENGTH } from '@/constants/limits';
+import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/context/WordsContext';
+import type { Day } from '@/types/diary';
 import type { EntryForm } from '@/types/entryForm';
 import { gramsFieldError } from '@/utils/gramsField';
 import { characterCount } from '@/utils/text';
 
 interface EntryFieldProps {
     control: Control<EntryForm>;
+}
+
+interface EntryDayFieldProps extends EntryFieldProps {
+    storedDay: Day | undefined;
+    onChoose: (day: Day) => unknown;
+}
+
+export function EntryDayField({ control, storedDay, onChoose }: EntryDayFieldProps): ReactNode {
+    const { t } = useWords();
+    const today = useToday();
+    const { field, fieldState } = useController({
+        control,
+        name: 'date',
+        // After a flight west, a stored entry can be dated tomorrow and must stay editable.
+        rules: { validate: (date) => date <= today || date === storedDay || t('editor.future') },
+    });
+    return (
+        <DayField
+            label={t('common.date')}
+            value={field.value}
+            latest={today}
+            onChange={onChoose}
+            error={fieldState.error?.message}
+            testID="entry-date"
+        />
+    );
 }
 
 export function FoodField({ control }: EntryFieldProps): ReactNode {
