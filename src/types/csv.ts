@@ -49,6 +49,8 @@ export interface Log {
     headingRows: number[];
     columns: LogColumn[];
     roles: ColumnRoles;
+    /** The file ends inside its last row, where 95.0 may have become 9. */
+    isCutOff: boolean;
 }
 
 /** A stored bird's id, a new bird, or none. */
@@ -74,7 +76,7 @@ export interface LogBird extends Pick<Bird, 'name' | 'speciesId'> {
     target: BirdTarget | null;
 }
 
-export type SkipReason = 'date' | 'future' | 'value' | 'range' | 'name' | 'note' | 'cells' | 'empty' | 'repeat';
+export type SkipReason = 'date' | 'future' | 'value' | 'range' | 'name' | 'note' | 'cells' | 'cut' | 'empty' | 'repeat';
 
 export interface SkippedRow {
     /** As a spreadsheet numbers it. */

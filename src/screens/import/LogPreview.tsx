@@ -66,6 +66,7 @@ export function LogPreview({ file, log }: LogPreviewProps): ReactNode {
                     <BirdPreview key={bird.birdId ?? bird.name} bird={bird} />
                 ))}
                 {preview.skipped.length > 0 && <SkippedCard skipped={preview.skipped} />}
+                <ColumnsCard columns={log.columns} roles={preview.roles} onChange={(roles) => choose({ roles })} />
                 <Button
                     icon="download-outline"
                     label={t('import.run')}
@@ -74,7 +75,6 @@ export function LogPreview({ file, log }: LogPreviewProps): ReactNode {
                     onPress={() => void store.run(preview.birds)}
                     testID="import-run"
                 />
-                <ColumnsCard columns={log.columns} roles={preview.roles} onChange={(roles) => choose({ roles })} />
             </>
         );
     };

@@ -41,6 +41,12 @@ function refuseSecondTable({ rows, headingRows: [headingRow = -1], roles }: Log)
     if (second >= 0) throw new LogRefusal('tables', Math.max(second, headingRow) + 1);
 }
 
+function endsShort(table: string[][]): boolean {
+    const widths = table.map((row) => row.length);
+    const last = widths.pop() ?? 0;
+    return last > 0 && widths.length > 1 && widths.every((width) => !width || width > last);
+}
+
 /** Finds the table in a file. Throws a LogRefusal where there is none to read. */
 export function openLog(bytes: Uint8Array, fileName: string, context: LogContext): Log {
     const text = logText(bytes);
@@ -48,7 +54,8 @@ export function openLog(bytes: Uint8Array, fileName: string, context: LogContext
     const rows = splitRows(text, separatorOf(text, readDate));
     const headingRows = findHeadingRows(rows, readDate);
     const columns = describeColumns(rows, headingRows);
-    const log = { fileName, rows, headingRows, columns, roles: guessRoles(columns, readDate, context) };
+    const isCutOff = !text.endsWith('\n') && endsShort(rows.slice(headingRows[0]));
+    const log = { fileName, rows, headingRows, columns, isCutOff, roles: guessRoles(columns, readDate, context) };
     if (columns.length < 2 || !columns[log.roles.indexOf('date')]?.samples.length) throw new LogRefusal('noRecords');
     refuseSecondTable(log);
     return log;

@@ -146,6 +146,13 @@ describe('numbers', () => {
 });
 
 describe('skipped rows', () => {
+    test('a file that was cut off does not turn 95.0 g into 9 g', () => {
+        const text = 'date,weight,note\n2026-05-01,95.0,\n2026-05-02,9';
+        expect(grams(text)).toEqual([95]);
+        expect(skips(text)).toEqual(['Row 3: the file seems to be cut off here.']);
+        expect(grams('date,weight,note\n2026-05-01,95\n2026-05-02,94')).toEqual([95, 94]);
+    });
+
     test('each is listed with its reason, and the others are read', () => {
         const text = [
             'date,bird,weight,condition,note',

@@ -48,6 +48,7 @@ export function createRowReader(
             return fail(isNumber(read(text)) ? 'range' : 'value', text);
         };
 
+        if (log.isCutOff && row === log.rows.at(-1)) return { reason: 'cut', value: '' };
         if (isShifted(row, log.columns.length, weight.index)) return { reason: 'cells', value: '' };
         const date = valueIn(style.readDate(cell('date')), style.dates.style);
         if (!date) return { reason: 'date', value: cell('date') };
