@@ -52,7 +52,7 @@ export function GuideScreen(): ReactNode {
                                 speciesIds={speciesIds}
                             />
                         )}
-                        ListEmptyComponent={<EmptyState title={t('common.noMatch')} />}
+                        ListEmptyComponent={<EmptyState title={t('common.noMatch')} testID="no-species" />}
                         ListFooterComponent={browsing ? <Notice text={guide('disclaimer')} /> : null}
                     />
                 )}
