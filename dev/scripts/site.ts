@@ -4,16 +4,17 @@ import type { AddressInfo } from 'node:net';
 import sirv from 'sirv';
 
 import { seedDemoPosts } from '../gallery/demoPosts';
-import { galleryEnv, type LocalGallery } from '../gallery/localSupabase';
+import { galleryEnv, withLocalGallery, type LocalGallery } from '../gallery/localSupabase';
 import { exportApp, NO_SETTINGS } from './exportApp';
-import { withOwnGallery } from './ownGallery';
+import { keepToOwnGalleryPort } from './ownGallery';
 import { outPath } from './paths';
 import type { Env } from './run';
 
 export interface Site {
     url: string;
+    folder: string;
     gallery: LocalGallery | null;
-    /** Tells a child process about both. */
+    /** Tells a child process about the site and its gallery. */
     env: Env;
 }
 
@@ -37,7 +38,7 @@ async function serve<Result>(
     await once(server, 'listening');
     const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
     try {
-        return await job({ url, gallery, env: { ...settings, SITE_URL: url } });
+        return await job({ url, folder, gallery, env: { ...settings, SITE_URL: url } });
     } finally {
         server.close().closeAllConnections();
     }
@@ -48,5 +49,6 @@ export function withSite<Result>(
     { gallery, build = true }: SiteOptions,
     job: (site: Site) => Promise<Result>,
 ): Promise<Result> {
-    return gallery ? withOwnGallery((started) => serve(started, build, job)) : serve(null, build, job);
+    keepToOwnGalleryPort();
+    return gallery ? withLocalGallery((started) => serve(started, build, job)) : serve(null, build, job);
 }

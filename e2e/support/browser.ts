@@ -1,19 +1,12 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 
 import type { Day } from '@/types/diary';
 import { shiftDay } from '@/utils/days';
-
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+import { findOnPath } from '@dev/scripts/paths';
 
 /** `CHROMIUM_PATH`, or the first on PATH. With neither, Playwright uses its own download. */
 export function findChromium(): string | undefined {
-    const folders = process.env.PATH?.split(delimiter) ?? [];
-    return (
-        process.env.CHROMIUM_PATH ||
-        NAMES.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync)
-    );
+    return process.env.CHROMIUM_PATH || findOnPath('chromium', 'google-chrome');
 }
 
 export const LAUNCH_OPTIONS: LaunchOptions = {
