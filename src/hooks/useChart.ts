@@ -9,6 +9,8 @@ import type { Bird } from '@/types/diary';
 import { extentOf } from '@/utils/averages';
 import { layOutChart, type ChartLayout } from '@/utils/chart/layout';
 import { paintsOf, type Paints } from '@/utils/chart/paints';
+import { MOST_DRAWN_DAYS } from '@/utils/chart/timeAxis';
+import { daysBetween } from '@/utils/days';
 import { idealBandOf } from '@/utils/species';
 
 import { useGutter } from './usePageStyle';
@@ -16,7 +18,7 @@ import { useGutter } from './usePageStyle';
 /** Axis labels grow no further, since the read-out gives every value at full size. */
 export const MOST_AXIS_SCALE = 1.3;
 const AXIS_LETTER_WIDTH = 7;
-const DATE_LABEL_WIDTH = 80;
+const DATE_WIDTH = { short: 60, withYear: 80 };
 
 export interface Chart extends ChartLayout {
     paints: Paints;
@@ -36,8 +38,9 @@ export function useChart(period: Period, { speciesId, growing }: Bird): Chart {
         const scale = Math.min(fontScale, MOST_AXIS_SCALE);
         const heaviest = extentOf([band?.max ?? 100, ...period.days.map(({ weightTenths }) => weightTenths ?? 0)]).max;
         const labelWidth = Math.ceil(weight(heaviest * 1.2).length * AXIS_LETTER_WIDTH * scale) + 4;
-        const width = Math.max(cardWidth - labelWidth, DATE_LABEL_WIDTH);
-        const dateCount = Math.max(2, Math.floor(width / (DATE_LABEL_WIDTH * scale)));
+        const width = Math.max(cardWidth - labelWidth, DATE_WIDTH.withYear);
+        const isShort = daysBetween(period.range.from, period.range.to) < MOST_DRAWN_DAYS;
+        const dateCount = Math.max(2, Math.floor(width / (DATE_WIDTH[isShort ? 'short' : 'withYear'] * scale)));
         const layout = layOutChart(period, band, { width, weightHeight: 200, foodHeight: 52, dateCount });
         return { ...layout, labelWidth, paints: paintsOf(colors, layout.axis) };
     }, [period, speciesId, growing, cardWidth, fontScale, weight, colors]);

@@ -27,7 +27,9 @@ export interface VetRecord extends Period {
 
 export type PaintName =
     | 'grid'
+    | 'frame'
     | 'band'
+    | 'bandEdge'
     | 'watchWash'
     | 'vetWash'
     | 'watch'

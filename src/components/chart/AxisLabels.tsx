@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, type AppTextProps } from '@/components/AppText';
 import { useWords } from '@/context/WordsContext';
 import { MOST_AXIS_SCALE, type Chart } from '@/hooks/useChart';
+import { dateLabel } from '@/utils/chart/layout';
 
 import { LeftToRight } from './LeftToRight';
 
@@ -17,7 +18,7 @@ interface DateLabelsProps {
 
 /** Equal cells, each nudged until its middle is under its day. */
 export function DateLabels({ chart: { axis, labelWidth } }: DateLabelsProps): ReactNode {
-    const { day } = useWords();
+    const words = useWords();
     const width = axis.width / axis.ticks.length;
     return (
         <LeftToRight aria-hidden style={styles.dates}>
@@ -28,7 +29,7 @@ export function DateLabels({ chart: { axis, labelWidth } }: DateLabelsProps): Re
                     testID="chart-date"
                     style={{ width, transform: [{ translateX: labelWidth + x - (index + 0.5) * width }] }}
                 >
-                    {day(date)}
+                    {dateLabel(axis, date, words)}
                 </AxisText>
             ))}
         </LeftToRight>

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Row';
-import { SPACE } from '@/constants/layout';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { themedStyles } from '@/context/ThemeContext';
 import type { Figure } from '@/utils/periodWords';
 
 interface FiguresProps {
@@ -11,21 +12,36 @@ interface FiguresProps {
 }
 
 export function Figures({ figures }: FiguresProps): ReactNode {
+    const styles = useStyles();
     return (
-        <Row wraps gap={SPACE.fields} style={styles.row}>
+        <Row wraps gap={6} style={styles.row}>
             {figures.map(({ id, label, value, detail }) => (
                 <View key={id} accessible style={styles.figure} testID={`figure-${id}`}>
-                    <AppText quiet lowered size="caption">
+                    <AppText centered lowered size="tiny">
                         {label}
                     </AppText>
-                    <AppText bold size="label">
+                    <AppText bold centered>
                         {value}
                     </AppText>
-                    {detail !== undefined && <AppText size="caption">{detail}</AppText>}
+                    {detail !== undefined && (
+                        <AppText centered size="tiny">
+                            {detail}
+                        </AppText>
+                    )}
                 </View>
             ))}
         </Row>
     );
 }
 
-const styles = StyleSheet.create({ row: { alignItems: 'flex-start' }, figure: { flexGrow: 1, flexShrink: 1 } });
+const useStyles = themedStyles(({ colors }) => ({
+    row: { alignItems: 'stretch' },
+    figure: {
+        flexGrow: 1,
+        flexShrink: 1,
+        justifyContent: 'center',
+        padding: SPACE.tight,
+        borderRadius: RADIUS.card,
+        backgroundColor: colors.accentWash,
+    },
+}));

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Row } from '@/components/Row';
 import { Loaded } from '@/components/States';
 import { Tile } from '@/components/Tile';
+import { SPACE } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeContext';
 import { useWords } from '@/context/WordsContext';
 import { useRecentPeriod } from '@/hooks/usePeriod';
@@ -29,8 +30,8 @@ export function BirdCharts({ bird, days }: BirdChartsProps): ReactNode {
             {(period) => (
                 <>
                     <ChartCard bird={bird} period={period} />
-                    <PeriodCard bird={bird} period={period} />
-                    <Row wraps gap={12}>
+
+                    <Row wraps gap={SPACE.fields}>
                         <Tile
                             icon="document-text-outline"
                             label={t('summary.title')}
@@ -46,6 +47,7 @@ export function BirdCharts({ bird, days }: BirdChartsProps): ReactNode {
                             testID="open-export"
                         />
                     </Row>
+                    <PeriodCard bird={bird} period={period} />
                 </>
             )}
         </Loaded>

@@ -1,6 +1,9 @@
+import { format } from 'date-fns/format';
+
 import type { Lane, PaintName, Period } from '@/types/charts';
-import type { TenthsRange } from '@/types/diary';
+import type { Day, TenthsRange } from '@/types/diary';
 import type { Words } from '@/types/words';
+import { dateOf } from '@/utils/days';
 
 import { foodLaneOf } from './foodLane';
 import { stripsOf, type Strip } from './strips';
@@ -37,6 +40,11 @@ export function layOutChart(period: Period, band: TenthsRange | null, size: Char
         food: foodLaneOf(axis, size.foodHeight),
         strips: stripsOf(axis),
     };
+}
+
+/** Over three months or less, the year would only crowd the axis. */
+export function dateLabel(axis: TimeAxis, date: Day, { t, dateLocale }: Words): string {
+    return format(dateOf(date), t(axis.daysPerColumn > 1 ? 'formats.full' : 'formats.short'), { locale: dateLocale });
 }
 
 /** Names only what the weight lane shows. */

@@ -8,7 +8,7 @@ import { runsOf } from './paths';
 export const MOST_DRAWN_DAYS = 92;
 const MOST_COLUMNS = 53;
 /** Room for a dot on the first or last day. */
-const INSET = 6;
+const INSET = 8;
 
 export interface PlacedDay extends ChartDay {
     x: number;

@@ -8,8 +8,9 @@ import { MOST_DRAWN_DAYS, spansOf, unbrokenRuns, type PlacedDay, type TimeAxis }
 import { roundWeightsIn, weightDomain } from './weightScale';
 
 const FLAG_RADIUS = 5;
+const FRAME_RADIUS = 6;
 /** Above the scale, where the flags of warned days stand. */
-const HEADROOM = 14;
+const HEADROOM = 16;
 
 export interface Dot extends Point {
     paint: PaintName;
@@ -30,18 +31,18 @@ interface Knot extends Point {
     warning: PlacedDay['warning'];
 }
 
-function warnedShapes(axis: TimeAxis, level: 'watch' | 'vet', height: number): { wash: Shape[]; flags: Shape[] } {
+function warnedShapes(axis: TimeAxis, level: 'watch' | 'vet', floor: number): { wash: Shape[]; flags: Shape[] } {
     const spans = spansOf(
         axis,
         axis.days.filter(({ warning }) => warning?.level === level),
     );
     const flags = runsOf(spans, (before, after) => after.from - before.to < FLAG_RADIUS * 2).map((crowd) =>
-        trianglePath({ x: mean(crowd.flatMap(({ from, to }) => [from, to])), y: HEADROOM / 2 }, FLAG_RADIUS),
+        trianglePath({ x: mean(crowd.flatMap(({ from, to }) => [from, to])), y: FLAG_RADIUS + 2 }, FLAG_RADIUS),
     );
     return {
         wash: shapeOf(
             `${level}Wash`,
-            spans.map((span) => boxPath(span, HEADROOM, height)),
+            spans.map((span) => boxPath(span, HEADROOM, floor)),
         ),
         flags: shapeOf(level, flags),
     };
@@ -69,7 +70,7 @@ function lineShapes(knots: Knot[], isMerged: boolean): Shape[] {
 function dotsOf(knots: Knot[]): Dot[] {
     const steps = knots.slice(1).map(({ x }, index) => x - (knots[index]?.x ?? 0));
     const room = steps.length ? median(steps) : Infinity;
-    const radius = Math.min(Math.max(room * 0.4, 3), 6);
+    const radius = Math.min(Math.max(room * 0.4, 3.25), 6);
     return unbrokenRuns(knots).flatMap((run) =>
         run.map(({ x, y, warning }): Dot => {
             if (room < 7 && run.length > 1) return { x, y, paint: 'speck', radius: 1.25 };
@@ -87,9 +88,10 @@ export function weightLaneOf(axis: TimeAxis, band: TenthsRange | null, height: n
         weighed.flatMap((day) => [day.weightTenths, day.usualTenths ?? day.weightTenths]),
         band,
     );
+    const floor = height - 1;
     const yOf = (tenths: Tenths): number => {
         const share = (tenths - domain.min) / (domain.max - domain.min);
-        return height - Math.min(Math.max(share, 0), 1) * (height - HEADROOM);
+        return floor - Math.min(Math.max(share, 0), 1) * (floor - HEADROOM);
     };
 
     const isMerged = weighed.length > MOST_DRAWN_DAYS;
@@ -115,14 +117,19 @@ export function weightLaneOf(axis: TimeAxis, band: TenthsRange | null, height: n
     });
 
     const ticks = roundWeightsIn(domain).map((tenths) => ({ tenths, y: yOf(tenths) }));
-    const warned = [warnedShapes(axis, 'watch', height), warnedShapes(axis, 'vet', height)];
+    const warned = [warnedShapes(axis, 'watch', floor), warnedShapes(axis, 'vet', floor)];
+    const across = { from: 1, to: Math.max(axis.width - 1, 1) };
+    const ruleAt = (y: number): string => linePath([across.from, across.to].map((x) => ({ x, y })));
+    const bandEdges = band ? [band.min, band.max].filter((edge) => edge > domain.min && edge < domain.max) : [];
     const shapes = [
-        ...shapeOf('band', band ? [boxPath({ from: 0, to: axis.width }, yOf(band.max), yOf(band.min), 6)] : []),
+        ...shapeOf('band', band ? [boxPath(across, yOf(band.max), yOf(band.min), FRAME_RADIUS / 2)] : []),
         ...warned.flatMap(({ wash }) => wash),
         ...shapeOf('grid', [
-            ...ticks.map(({ y }) => linePath([0, axis.width].map((x) => ({ x, y })))),
-            ...axis.ticks.map(({ x }) => linePath([HEADROOM, height].map((y) => ({ x, y })))),
+            ...ticks.map(({ y }) => ruleAt(y)),
+            ...axis.ticks.map(({ x }) => linePath([HEADROOM, floor].map((y) => ({ x, y })))),
         ]),
+        ...shapeOf('bandEdge', bandEdges.map(yOf).map(ruleAt)),
+        ...shapeOf('frame', [boxPath(across, HEADROOM, floor, FRAME_RADIUS)]),
         ...warned.flatMap(({ flags }) => flags),
         ...lineShapes(knots, isMerged),
     ];

@@ -4,10 +4,10 @@ import { extentOf } from '@/utils/averages';
 /** The axis spans at least this share of the weight, so that a tenth of a gram looks flat. */
 const LEAST_SPAN_SHARE = 0.1;
 const LEAST_SPAN_TENTHS = 20;
-/** Both edges of the band are shown unless that would flatten the line by more than this. */
-const MOST_STRETCH = 2;
+/** The band is always in view, and its edges too unless they would flatten the line by more than this. */
+const MOST_STRETCH = 1.7;
 const MARGIN_SHARE = 0.1;
-const MOST_TICKS = 5;
+const MOST_TICKS = 6;
 
 const sizeOf = ({ min, max }: TenthsRange): Tenths => max - min;
 
@@ -17,9 +17,14 @@ export function weightDomain(weights: Tenths[], band: TenthsRange | null): Tenth
     const size = Math.max(max - min, middle * LEAST_SPAN_SHARE, LEAST_SPAN_TENTHS);
     const including = (...edges: Tenths[]): TenthsRange => extentOf([middle - size / 2, middle + size / 2, ...edges]);
 
-    let shown = band ? including(band.min, band.max) : including();
-    if (band && sizeOf(shown) > size * MOST_STRETCH) {
-        shown = including(middle < (band.min + band.max) / 2 ? band.min : band.max);
+    let shown = including();
+    if (band) {
+        const withNearerEdge = including(middle < (band.min + band.max) / 2 ? band.min : band.max);
+        const isInBand = middle > band.min && middle < band.max;
+        const fitting = [including(band.min, band.max), withNearerEdge].find(
+            (range) => sizeOf(range) <= size * MOST_STRETCH,
+        );
+        shown = fitting ?? (isInBand ? shown : withNearerEdge);
     }
     const margin = sizeOf(shown) * MARGIN_SHARE;
     return { min: Math.max(shown.min - margin, 0), max: shown.max + margin };

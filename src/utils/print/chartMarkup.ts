@@ -2,7 +2,7 @@ import { PRINT_COLORS } from '@/constants/print';
 import type { Period, Shape } from '@/types/charts';
 import type { TenthsRange } from '@/types/diary';
 import type { Words } from '@/types/words';
-import { layOutChart, legendOf } from '@/utils/chart/layout';
+import { dateLabel, layOutChart, legendOf } from '@/utils/chart/layout';
 import { paintsOf, SWATCH, swatchOf, type Paint } from '@/utils/chart/paints';
 import { boxPath } from '@/utils/chart/paths';
 import type { Topic } from '@/utils/periodWords';
@@ -74,7 +74,7 @@ export function chartMarkup(period: Period, band: TenthsRange | null, words: Wor
     );
     const dates = rowMarkup(
         LINE_HEIGHT,
-        axis.ticks.map(({ date, x }) => textMarkup(words.day(date), x, LINE_HEIGHT / 2, 'middle')),
+        axis.ticks.map(({ date, x }) => textMarkup(dateLabel(axis, date, words), x, LINE_HEIGHT / 2, 'middle')),
     );
 
     return lanes.flatMap(({ topic, height, shapes, labels }, index) => [
