@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 import { LIFE_EVENTS, SIGNS } from '@/constants/health';
+import { TRANSLATIONS } from '@/locales/translations';
 import { steadyDays } from '@dev/demo/steadyDays';
 
 import { daysAgo, expect, test, TODAY } from './support/test';
@@ -9,6 +10,8 @@ async function centreOf(element: Locator) {
     const { x, y, width, height } = (await element.boundingBox())!;
     return { x: x + width / 2, y: y + height / 2 };
 }
+
+test.use({ hasTouch: true });
 
 const FALLING = [7, 6, 5, 4, 3, 2, 1, 0].map((days) => ({ date: daysAgo(days), weightTenths: 900 + days * 10 }));
 
@@ -39,8 +42,10 @@ test('a click, a drag and the keyboard each read out a day', async ({ app, page 
 });
 
 test('in Hebrew each point stays over its own date and answers a touch', async ({ app, page }) => {
+    test.skip(!TRANSLATIONS.he, 'Without its translation the app stays in English');
     await app.open({ birds: [{ entries: FALLING }], settings: { locale: 'he' } });
     await app.tap('tab-charts', 'range-1w');
+    await expect(app.id('chart-card')).toHaveCSS('direction', 'rtl');
     const date = app.id('chart-date').first();
     await expect(date).toHaveText(new RegExp(`^${Number(daysAgo(6).slice(8))} `));
     const point = await centreOf(app.id('chart-point').nth(1));

@@ -13,6 +13,9 @@ import type { ChartDay } from '@/types/charts';
 import type { Bird, Day } from '@/types/diary';
 import { compareWithUsual, speakDay } from '@/utils/periodWords';
 
+/** More than this, direction marks aside, does not fit beside the keys on a narrow phone. */
+const MOST_HERO_LETTERS = 5;
+
 interface DayReadoutProps {
     bird: Bird;
     days: ChartDay[];
@@ -26,6 +29,9 @@ export function DayReadout({ bird, days, chosen, onChoose }: DayReadoutProps): R
     const { colors, isRtl, leading } = useTheme();
     const { weightTenths, warning } = chosen;
     const color = warning ? { vet: colors.danger, watch: colors.caution }[warning.level] : undefined;
+
+    const figure = weightTenths === null ? words.t('common.notWeighed') : words.weight(weightTenths);
+    const figureSize = figure.replace(/[\u2066-\u2069]/g, '').length > MOST_HERO_LETTERS ? 'title' : 'hero';
 
     const stepKey = (name: 'earlier' | 'later'): ReactNode => {
         const target = days[days.indexOf(chosen) + (name === 'later' ? 1 : -1)];
@@ -55,14 +61,8 @@ export function DayReadout({ bird, days, chosen, onChoose }: DayReadoutProps): R
                 <View style={styles.shrinks}>
                     <AppText size="caption">{words.day(chosen.date, 'weekday')}</AppText>
                     <Row style={{ minHeight: Math.round(FONT_SIZES.hero * leading) }}>
-                        <AppText
-                            bold
-                            size={weightTenths === null ? 'button' : 'hero'}
-                            color={color}
-                            numberOfLines={weightTenths === null ? 2 : 1}
-                            adjustsFontSizeToFit
-                        >
-                            {weightTenths === null ? words.t('common.notWeighed') : words.weight(weightTenths)}
+                        <AppText bold size={weightTenths === null ? 'button' : figureSize} color={color}>
+                            {figure}
                         </AppText>
                     </Row>
                 </View>

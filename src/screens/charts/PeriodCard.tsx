@@ -38,7 +38,7 @@ export const PeriodCard = memo(function PeriodCard({ bird, period }: PeriodCardP
             {topics.map(({ id, icon }) => (
                 <Row key={id} gap={SPACE.fields}>
                     <Icon name={icon} />
-                    <AppText>{sentences[id].join(' ')}</AppText>
+                    <AppText>{sentences[id].join('\n')}</AppText>
                 </Row>
             ))}
             {reasons.map((reason, index) => (
