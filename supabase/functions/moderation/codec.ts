@@ -16,27 +16,36 @@ async function compile(name: string): Promise<WebAssembly.Module> {
     return WebAssembly.compile(await readAsset(name));
 }
 
-/** Null if the file is damaged. */
+const ready = { decoder: false, encoder: false };
+let damaged = false;
+
+/** The decoder paints missing data grey and only prints a warning. Padding between segments is harmless. */
+function noteWarning(warning: string): void {
+    damaged ||= !warning.includes('extraneous bytes');
+}
+
+/** Null if the file is damaged. One call at a time. */
 export async function decodeJpeg(jpeg: Uint8Array<ArrayBuffer>): Promise<Picture | null> {
-    let damaged = false;
-    const options = {
-        module: await compile('mozjpeg_dec.wasm'),
-        // The decoder paints missing data grey and only prints a warning. Padding between segments is harmless.
-        printErr(warning: string): void {
-            damaged ||= !warning.includes('extraneous bytes');
-        },
-    };
-    // A fresh instance for each photo, because a failed decode leaves its memory in use.
-    await initDecoder(options);
-    const picture = await decode(jpeg.buffer).catch((error: unknown) => {
+    if (!ready.decoder) {
+        const options = { module: await compile('mozjpeg_dec.wasm'), printErr: noteWarning };
+        await initDecoder(options);
+    }
+    damaged = false;
+    try {
+        const picture = await decode(jpeg.buffer);
+        ready.decoder = true;
+        return damaged ? null : picture;
+    } catch (error) {
+        // A decoder that gives up keeps its memory in use, so the next photo gets a new one.
+        ready.decoder = false;
         if (damaged) return null;
         throw error;
-    });
-    return damaged ? null : picture;
+    }
 }
 
 export async function makeThumbnail(picture: Picture): Promise<Uint8Array> {
-    await initEncoder({ module: await compile('mozjpeg_enc.wasm') });
+    if (!ready.encoder) await initEncoder({ module: await compile('mozjpeg_enc.wasm') });
+    ready.encoder = true;
     for (const { edge, quality } of THUMBNAIL_STEPS) {
         const square = resize(picture, edge, edge, centreSquare(picture));
         const jpeg = await encode(square, { quality, baseline: true, progressive: false });
