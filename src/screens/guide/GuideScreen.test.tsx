@@ -41,6 +41,7 @@ describe('the species list', () => {
             ['agapornis', ['peach_faced_lovebird', 'fischers_lovebird']],
             ["fischer's", ['fischers_lovebird']],
             ['macaw blue', ['blue_and_gold_macaw']],
+            ['budgie', ['budgerigar', 'english_budgerigar']],
             ['penguin', []],
         ]) {
             await typeInto('search-guide', words);
