@@ -1,6 +1,5 @@
-import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { OUTLINE, RADIUS } from '@/constants/layout';
 import { themedStyles, useTheme } from '@/context/ThemeContext';
@@ -9,6 +8,7 @@ import { usePhotoAddress } from '@/hooks/usePhotoAddress';
 import { thumbnailOf } from '@/utils/photoNames';
 
 import { Icon } from './Icon';
+import { LocalImage } from './LocalImage';
 
 interface DiaryPhotoProps {
     file: string;
@@ -42,14 +42,7 @@ export function DiaryPhoto({ file, whole, style }: DiaryPhotoProps): ReactNode {
     return (
         <View aria-hidden style={[styles.frame, style]} testID="diary-photo">
             {uri !== undefined && (
-                <Image
-                    source={{ uri }}
-                    accessibilityLabel=""
-                    cachePolicy="memory"
-                    contentFit={whole ? 'contain' : 'cover'}
-                    onError={() => setBrokenFile(file)}
-                    style={StyleSheet.absoluteFill}
-                />
+                <LocalImage uri={uri} fit={whole ? 'contain' : 'cover'} onError={() => setBrokenFile(file)} />
             )}
         </View>
     );

@@ -1,7 +1,7 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Ionicons } from '@/constants/icons';
 import { useTheme } from '@/context/ThemeContext';
 
 export type IconName = keyof typeof Ionicons.glyphMap;

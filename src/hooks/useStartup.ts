@@ -1,10 +1,10 @@
 import { Geologica_300Light } from '@expo-google-fonts/geologica/300Light';
 import { Geologica_800ExtraBold } from '@expo-google-fonts/geologica/800ExtraBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 import { useEffect } from 'react';
 
+import { Ionicons } from '@/constants/icons';
 import { FONT_FAMILIES } from '@/constants/layout';
 import { onDiaryChange } from '@/services/diary/changes';
 import { startUp, type Startup } from '@/services/startup';
