@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 
+import { AdSlot } from '@/components/AdSlot';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { Segments } from '@/components/Segments';
@@ -130,6 +131,7 @@ function GalleryPage(): ReactNode {
                                 onChange={setOrder}
                             />
                         )}
+                        {!mine && <AdSlot placement="gallery" />}
                     </View>
                 }
                 ListEmptyComponent={whenEmpty()}
