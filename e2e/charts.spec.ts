@@ -1,7 +1,6 @@
 import type { Locator } from '@playwright/test';
 
 import { LIFE_EVENTS, SIGNS } from '@/constants/health';
-import { TRANSLATIONS } from '@/locales/translations';
 import { steadyDays } from '@dev/demo/steadyDays';
 
 import { daysAgo, expect, test, TODAY } from './support/test';
@@ -42,7 +41,6 @@ test('a click, a drag and the keyboard each read out a day', async ({ app, page 
 });
 
 test('in Hebrew each point stays over its own date and answers a touch', async ({ app, page }) => {
-    test.skip(!TRANSLATIONS.he, 'Without its translation the app stays in English');
     await app.open({ birds: [{ entries: FALLING }], settings: { locale: 'he' } });
     await app.tap('tab-charts', 'range-1w');
     await expect(app.id('chart-card')).toHaveCSS('direction', 'rtl');

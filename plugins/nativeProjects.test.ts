@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { cpSync, existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
@@ -7,7 +7,8 @@ import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
 
 import { version } from '../package.json';
 import { WIDGET_NAME } from '../src/constants/widget';
-import english from '../src/locales/en/settings.json';
+import english from '../src/locales/en/app.json';
+import japanese from '../src/locales/ja/app.json';
 import { diaryLink } from '../src/utils/diaryLink';
 
 const PROJECT = resolve(__dirname, '..');
@@ -37,8 +38,10 @@ beforeAll(async () => {
     }
     symlinkSync(join(PROJECT, 'node_modules'), join(root, 'node_modules'));
     for (const language of ['he', 'zh-Hant']) {
-        mkdirSync(join(root, 'src/locales', language), { recursive: true });
-        const texts = { permissions: { camera: AWKWARD }, widget: { name: AWKWARD } };
+        const texts = {
+            permissions: { ...japanese.permissions, camera: AWKWARD },
+            widget: { ...japanese.widget, name: AWKWARD },
+        };
         writeFileSync(join(root, 'src/locales', language, 'app.json'), JSON.stringify(texts));
     }
     const { stdout, stderr } = run('expo', 'prebuild', '--no-install');
@@ -76,7 +79,7 @@ describe('iOS', () => {
             strings[swift.match(`${call}\\("(.*)"\\)`)[1]].localizations[language].stringUnit.value;
         expect(shown('configurationDisplayName', 'en')).toBe(english.widget.name);
         expect(shown('configurationDisplayName', 'zh-Hant')).toBe(AWKWARD);
-        expect(shown('description', 'zh-Hant')).toBe(english.widget.description);
+        expect(shown('description', 'zh-Hant')).toBe(japanese.widget.description);
     });
 
     test.each(['Plumeko', 'ExpoWidgetsTarget'])('%s is entitled to the shared group and nothing else', (target) => {
@@ -105,7 +108,7 @@ describe('iOS', () => {
         expect(info()).toContain('<key>NSSupportsLiveActivities</key><false/>');
         expect(text('ios/Plumeko/Supporting/he.lproj/InfoPlist.strings').split('\n')).toEqual([
             `NSCameraUsageDescription = "L'oiseau & sa \\"photo\\"";`,
-            `NSPhotoLibraryUsageDescription = "${english.permissions.photos}";`,
+            `NSPhotoLibraryUsageDescription = "${japanese.permissions.photos}";`,
         ]);
     });
 

@@ -9,7 +9,7 @@ import {
     XML,
     type ConfigPlugin,
 } from 'expo/config-plugins';
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 interface NativeTexts {
@@ -21,23 +21,13 @@ const WIDGET_TARGET = 'ExpoWidgetsTarget';
 /** Android looks these languages up under their former codes. */
 const FORMER_CODES: Record<string, string> = { he: 'iw', id: 'in' };
 
-const readTexts = (file: string): NativeTexts => JSON.parse(readFileSync(file, 'utf8')) as NativeTexts;
-const englishTexts = (root: string): NativeTexts => readTexts(join(root, 'src/locales/en/settings.json'));
+const readTexts = (root: string, language: string): NativeTexts =>
+    JSON.parse(readFileSync(join(root, 'src/locales', language, 'app.json'), 'utf8')) as NativeTexts;
 
-/** English, and each language that has a file. */
-function textsByLanguage(root: string): [string, NativeTexts][] {
-    const english = englishTexts(root);
-    const fileOf = (language: string): string => join(root, 'src/locales', language, 'app.json');
-    const translated = readdirSync(join(root, 'src/locales'))
-        .filter((language) => existsSync(fileOf(language)))
-        .map((language): [string, NativeTexts] => {
-            const { permissions, widget } = readTexts(fileOf(language));
-            return [
-                language,
-                { permissions: { ...english.permissions, ...permissions }, widget: { ...english.widget, ...widget } },
-            ];
-        });
-    return [['en', english], ...translated];
+function readTextsByLanguage(root: string): [string, NativeTexts][] {
+    return readdirSync(join(root, 'src/locales'), { withFileTypes: true })
+        .filter((entry) => entry.isDirectory())
+        .map(({ name }) => [name, readTexts(root, name)]);
 }
 
 const promptsOf = ({ permissions }: NativeTexts, write: (text: string) => string = String): Record<string, string> => ({
@@ -48,8 +38,8 @@ const promptsOf = ({ permissions }: NativeTexts, write: (text: string) => string
 const withEnglishPrompts: ConfigPlugin = (config) =>
     withInfoPlist(config, (mod) => {
         const root = mod.modRequest.projectRoot;
-        Object.assign(mod.modResults, promptsOf(englishTexts(root)));
-        mod.modResults.CFBundleLocalizations = textsByLanguage(root).map(([language]) => language);
+        Object.assign(mod.modResults, promptsOf(readTexts(root, 'en')));
+        mod.modResults.CFBundleLocalizations = readTextsByLanguage(root).map(([language]) => language);
         return mod;
     });
 
@@ -59,7 +49,10 @@ const withTranslatedPrompts: ConfigPlugin = (config) =>
         const { projectRoot } = mod.modRequest;
         // Expo puts each text between quotes as it is.
         const escaped = (text: string): string => JSON.stringify(text).slice(1, -1);
-        const locales = textsByLanguage(projectRoot).map(([language, texts]) => [language, promptsOf(texts, escaped)]);
+        const locales = readTextsByLanguage(projectRoot).map(([language, texts]) => [
+            language,
+            promptsOf(texts, escaped),
+        ]);
         await IOSConfig.Locales.setLocalesAsync(
             { locales: Object.fromEntries(locales) },
             { projectRoot, project: mod.modResults },
@@ -71,7 +64,7 @@ const withTranslatedPrompts: ConfigPlugin = (config) =>
 const withWidgetCatalogue: ConfigPlugin = (config) =>
     withXcodeProject(config, (mod) => {
         const project = mod.modResults;
-        const languages = textsByLanguage(mod.modRequest.projectRoot);
+        const languages = readTextsByLanguage(mod.modRequest.projectRoot);
         const entry = (key: keyof NativeTexts['widget']): object => ({
             extractionState: 'manual',
             localizations: Object.fromEntries(
@@ -106,7 +99,7 @@ const resourcesOf = ({ widget }: NativeTexts): AndroidConfig.Resources.ResourceI
 
 const withEnglishResources: ConfigPlugin = (config) =>
     withStringsXml(config, (mod) => {
-        const items = resourcesOf(englishTexts(mod.modRequest.projectRoot));
+        const items = resourcesOf(readTexts(mod.modRequest.projectRoot, 'en'));
         // The library marks its string as not to be translated, which fails a release build that translates it.
         items.forEach(({ $ }) => AndroidConfig.Strings.removeStringItem($.name, mod.modResults));
         AndroidConfig.Strings.setStringItem(items, mod.modResults);
@@ -118,7 +111,7 @@ const withTranslatedResources: ConfigPlugin = (config) =>
         'android',
         async (mod) => {
             const { projectRoot, platformProjectRoot } = mod.modRequest;
-            for (const [language, texts] of textsByLanguage(projectRoot)) {
+            for (const [language, texts] of readTextsByLanguage(projectRoot)) {
                 for (const code of new Set([language, FORMER_CODES[language] ?? language])) {
                     await XML.writeXMLAsync({
                         path: join(

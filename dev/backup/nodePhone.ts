@@ -7,6 +7,7 @@ export * from '../jest/standIns/crypto';
 
 export const phone = { shared: '', onWrite: (): void => undefined };
 export const Paths = { document: '', cache: '' };
+export const Platform = { OS: 'ios' };
 export const FileMode = { ReadOnly: 'r' };
 
 class Place {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { BirdDetails, Day, Entry, EntryValues } from '@/types/diary';
 import type { Settings } from '@/types/settings';
+import { NEW_BIRD } from '@/utils/birds';
 import { BLANK_ENTRY } from '@/utils/entry';
 
 export interface DemoEntry extends Partial<EntryValues> {
@@ -23,17 +24,7 @@ export interface DemoDiary {
     settings?: Partial<Settings>;
 }
 
-export const PLAIN_BIRD: BirdDetails = {
-    name: 'Kiwi',
-    speciesId: 'cockatiel',
-    sex: null,
-    birthDate: null,
-    avatarFile: null,
-    growing: false,
-    grownOn: null,
-    archived: false,
-    chosenUsuals: [],
-};
+export const PLAIN_BIRD: BirdDetails = { ...NEW_BIRD, name: 'Kiwi', speciesId: 'cockatiel' };
 
 export function entryOf(birdId: string, values: Omit<DemoEntry, 'photos'>): Entry {
     const morning = `${values.date}T08:00:00.000Z`;

@@ -21,7 +21,6 @@ export interface StartOptions {
 }
 
 const ROOT = join(__dirname, '..', '..');
-const RUNNING_GALLERY = 'LOCAL_GALLERY';
 
 function defaultPort(): number {
     return Number(process.env.GALLERY_PORT ?? 54321);
@@ -99,7 +98,7 @@ export async function stopLocalGallery({ url }: Pick<LocalGallery, 'url'>): Prom
 /** The environment that points the app, and `runningGallery` in a child process, at this gallery. */
 export function galleryEnv(gallery: LocalGallery): Record<string, string> {
     return {
-        [RUNNING_GALLERY]: JSON.stringify(gallery),
+        LOCAL_GALLERY: JSON.stringify(gallery),
         EXPO_PUBLIC_SUPABASE_URL: gallery.url,
         EXPO_PUBLIC_SUPABASE_ANON_KEY: gallery.anonKey,
     };
@@ -107,14 +106,14 @@ export function galleryEnv(gallery: LocalGallery): Record<string, string> {
 
 /** The gallery that a parent process started. Never read from the app's settings, which may name a hosted project. */
 export function runningGallery(): LocalGallery {
-    const described = process.env[RUNNING_GALLERY];
-    if (!described) throw new Error('No local gallery is running: use `npm test` or `npm run test:gallery`');
-    return JSON.parse(described) as LocalGallery;
+    const galleryJson = process.env.LOCAL_GALLERY;
+    if (!galleryJson) throw new Error('No local gallery is running: use `npm test` or `npm run test:gallery`');
+    return JSON.parse(galleryJson) as LocalGallery;
 }
 
 /** Uses the gallery that a parent process started, or else starts one for the length of the job. */
 export async function withLocalGallery<Result>(job: (gallery: LocalGallery) => Promise<Result>): Promise<Result> {
-    if (process.env[RUNNING_GALLERY]) return job(runningGallery());
+    if (process.env.LOCAL_GALLERY) return job(runningGallery());
     const gallery = await startLocalGallery();
     try {
         return await job(gallery);

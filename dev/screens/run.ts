@@ -4,6 +4,7 @@ import { chromium, type Browser } from '@playwright/test';
 
 import { App } from '../../e2e/support/App';
 import { LAUNCH_OPTIONS, PHONE } from '../../e2e/support/browser';
+import { findTextLayoutErrors } from '../../e2e/support/textLayout';
 import { outPath } from '../scripts/paths';
 import { withSite } from '../scripts/site';
 import { listScreens, visit, type Screen } from './screens';
@@ -19,7 +20,7 @@ const { values: options, positionals: names } = parseArgs({
     },
 });
 
-async function photograph(browser: Browser, baseURL: string, screen: Screen): Promise<void> {
+async function captureScreen(browser: Browser, baseURL: string, screen: Screen): Promise<void> {
     const { language, width = PHONE.viewport.width, height = PHONE.viewport.height, scale } = options;
     const page = await browser.newPage({
         ...PHONE,
@@ -28,20 +29,25 @@ async function photograph(browser: Browser, baseURL: string, screen: Screen): Pr
         viewport: { width: Number(width), height: Number(height) },
         deviceScaleFactor: Number(scale),
     });
-    const save = async (look: string): Promise<void> => {
+    const saveScreenshot = async (variant: string): Promise<void> => {
         const path = outPath(
             'screens',
-            `${[screen.name, language, options.width, look].filter(Boolean).join('-')}.png`,
+            `${[screen.name, language, options.width, variant].filter(Boolean).join('-')}.png`,
         );
         await page.screenshot({ path });
         console.log(path);
     };
     const app = new App(page);
-    await visit(app, screen, save).catch((error) => app.errors.push(String(error)));
+    try {
+        await visit(app, screen, saveScreenshot);
+        app.errors.push(...(await findTextLayoutErrors(page)));
+    } catch (error) {
+        app.errors.push(String(error));
+    }
     if (app.errors.length) {
         process.exitCode = 1;
         console.error(`${screen.name}: ${app.errors.join('\n')}`);
-        await save('failed');
+        await saveScreenshot('failed');
     }
     await page.close();
 }
@@ -52,7 +58,7 @@ if (!waiting.length) throw new Error(`No screen is named like ${names.join(' or 
 void withSite({ gallery: waiting.some((screen) => screen.gallery), build: !options['no-build'] }, async ({ url }) => {
     const browser = await chromium.launch(LAUNCH_OPTIONS);
     const work = async (): Promise<void> => {
-        for (let screen; (screen = waiting.shift());) await photograph(browser, url, screen);
+        for (let screen; (screen = waiting.shift());) await captureScreen(browser, url, screen);
     };
     await Promise.all([work(), work()]).finally(() => browser.close());
 });

@@ -25,7 +25,7 @@ export function DayField({ value, onChange, onClear, latest, style, ...field }: 
         value: atUtcNoon(value ?? today),
         maximumDate: latest ? atUtcNoon(latest) : undefined,
         timeZoneName: 'UTC',
-        onValueChange: (_event: unknown, picked: Date): void => onChange(picked.toISOString().slice(0, 10)),
+        onValueChange: (_event: unknown, picked: Date): void => void onChange(picked.toISOString().slice(0, 10)),
     };
     const open = (): void => {
         Keyboard.dismiss();

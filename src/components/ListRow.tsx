@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { SPACE } from '@/constants/layout';
 import { themedStyles, useTheme } from '@/context/ThemeContext';
@@ -19,6 +19,7 @@ export interface ListRowProps extends Omit<TappableProps, 'children'> {
     /** Makes the row one choice among several, ticked when true. */
     chosen?: boolean;
     destructive?: boolean;
+    busy?: boolean;
     /** The last row of a card needs no rule under it. */
     last?: boolean;
 }
@@ -33,6 +34,7 @@ export function ListRow({
     trailing,
     chosen,
     destructive,
+    busy,
     last,
     style,
     ...rest
@@ -41,7 +43,7 @@ export function ListRow({
     const { colors } = useTheme();
     const color = destructive ? colors.danger : colors.text;
     const isChoice = chosen !== undefined;
-    const mark = isChoice ? (
+    const defaultTrailing = isChoice ? (
         chosen && <Icon name="checkmark-circle" size={26} color={colors.link} />
     ) : (
         <Icon name="chevron-forward" size={20} color={colors.quiet} />
@@ -50,6 +52,7 @@ export function ListRow({
         <Tappable
             {...(isChoice && { role: 'radio', 'aria-checked': chosen })}
             {...rest}
+            aria-busy={busy}
             label={[label, detail, setTo].filter(Boolean).join(', ')}
             style={[styles.row, !last && styles.ruled, style]}
         >
@@ -66,7 +69,8 @@ export function ListRow({
                 ) : null}
             </View>
             {setTo !== undefined && <AppText style={styles.setTo}>{setTo}</AppText>}
-            {trailing === undefined ? mark : trailing}
+            {busy && <ActivityIndicator aria-hidden color={colors.quiet} />}
+            {trailing === undefined ? defaultTrailing : trailing}
         </Tappable>
     );
 }

@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { Platform, type FocusEvent } from 'react-native';
 
 import { FONT_SIZES } from '@/constants/layout';
 import { themedStyles } from '@/context/ThemeContext';
@@ -6,6 +7,12 @@ import { themedStyles } from '@/context/ThemeContext';
 import { InputBox } from './TextField';
 
 const LONG_FIGURE = 4;
+
+// react-native-web's `selectTextOnFocus` waits for a timer, and would select the first digit that is typed.
+const SELECT_ON_FOCUS_PROPS =
+    Platform.OS === 'web'
+        ? { onFocus: ({ target }: FocusEvent): void => (target as unknown as HTMLInputElement).select() }
+        : { selectTextOnFocus: true };
 
 interface WeightInputProps extends ComponentProps<typeof InputBox> {
     value: string;
@@ -17,8 +24,8 @@ export function WeightInput(props: WeightInputProps): ReactNode {
     return (
         <InputBox
             {...props}
+            {...SELECT_ON_FOCUS_PROPS}
             inputMode="decimal"
-            selectTextOnFocus
             autoComplete="off"
             maxFontSizeMultiplier={1}
             style={[styles.figure, props.value.length > LONG_FIGURE && styles.long]}

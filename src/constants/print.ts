@@ -20,6 +20,7 @@ export const PRINT_COLORS = {
 
 export const PRINT_MARGIN_POINTS = 32;
 
+// Flexbox instead of CSS `columns`, which WebKit collapses to one column when printing.
 export const PRINT_STYLE = `
 @page { margin: ${PRINT_MARGIN_POINTS}pt }
 * { margin: 0 }
@@ -31,11 +32,12 @@ h1 { font-size: 24px; line-height: 1.2 }
 .figures b { font-size: 17px }
 svg { display: block; width: 100%; direction: ltr; font-size: 10px; overflow: visible }
 text { unicode-bidi: plaintext }
-main { columns: 2; column-gap: 24px }
+.columns { display: flex; gap: 24px }
+.columns > div { flex: 1 }
+.columns > div:empty { display: none }
 section { break-inside: avoid; padding-top: 8px }
-.crowded { columns: 3; font-size: 10px; line-height: 1.25 }
+.crowded { font-size: 10px; line-height: 1.25 }
 h2 { font-size: 1.1em; border-bottom: 1px solid; margin-bottom: 3px }
 section b { margin-inline-end: 4px }
-#notes { column-span: all }
 footer { margin-top: 10px; font-size: 10px }
 `;

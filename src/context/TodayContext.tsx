@@ -1,7 +1,7 @@
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import { currentDay } from '@/services/device/clock';
+import { getCurrentDay } from '@/services/device/clock';
 import type { Day } from '@/types/diary';
 
 import { useRequired } from './useRequired';
@@ -18,7 +18,7 @@ interface TodayProviderProps {
 export function TodayProvider({ initial, children }: TodayProviderProps): ReactNode {
     const [today, setToday] = useState(initial);
     useEffect(() => {
-        const refresh = (): void => setToday(currentDay());
+        const refresh = (): void => setToday(getCurrentDay());
         const timer = setInterval(refresh, MIDNIGHT_CHECK_MS);
         const subscription = AppState.addEventListener('change', refresh);
         return () => {

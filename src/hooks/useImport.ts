@@ -34,7 +34,7 @@ export function useLog(file: PickedFile): UseQueryResult<Log> {
                 checkLogSize(file.size);
                 return openLog(await readPickedFile(file), file.name, context);
             } finally {
-                discardPickedFile(file);
+                discardPickedFile(file.uri);
             }
         },
     });

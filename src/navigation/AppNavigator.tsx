@@ -15,13 +15,13 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-const listed = <Name extends string>(screens: Partial<Record<Name, unknown>>): [Name, ComponentType][] =>
+const listScreenEntries = <Name extends string>(screens: Record<Name, unknown>): [Name, ComponentType][] =>
     Object.entries(screens) as [Name, ComponentType][];
 
 function Tabs(): ReactNode {
     return (
         <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-            {listed(TAB_SCREENS).map(([name, component]) => (
+            {listScreenEntries(TAB_SCREENS).map(([name, component]) => (
                 <Tab.Screen key={name} name={name} component={component} />
             ))}
         </Tab.Navigator>
@@ -52,7 +52,7 @@ export function AppNavigator({ draft }: AppNavigatorProps): ReactNode {
         >
             <Stack.Navigator screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}>
                 <Stack.Screen name="Tabs" component={Tabs} />
-                {listed(STACK_SCREENS).map(([name, component]) => (
+                {listScreenEntries(STACK_SCREENS).map(([name, component]) => (
                     <Stack.Screen key={name} name={name} component={component} />
                 ))}
             </Stack.Navigator>

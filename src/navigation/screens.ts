@@ -10,7 +10,7 @@ import { guardedScreen, lazyScreen } from './guardedScreen';
 // Only what logging a bird needs is loaded at start.
 
 /** In the tab bar's order. */
-export const TAB_SCREENS: { [Route in keyof TabRoutes]?: ComponentType } = {
+export const TAB_SCREENS: Record<keyof TabRoutes, ComponentType> = {
     Diary: guardedScreen(DiaryScreen),
     Charts: lazyScreen(() => import('./chartScreens').then((m) => m.ChartsScreen)),
     Gallery: lazyScreen(() => import('./galleryScreens').then((m) => m.GalleryScreen)),
@@ -18,7 +18,7 @@ export const TAB_SCREENS: { [Route in keyof TabRoutes]?: ComponentType } = {
     Settings: lazyScreen(() => import('@/screens/settings/SettingsScreen').then((m) => m.SettingsScreen)),
 };
 
-export const STACK_SCREENS: { [Route in keyof StackRoutes]?: ComponentType<StackProps<Route>> } = {
+export const STACK_SCREENS: { [Route in Exclude<keyof StackRoutes, 'Tabs'>]: ComponentType<StackProps<Route>> } = {
     History: lazyScreen(() => import('@/screens/history/HistoryScreen').then((m) => m.HistoryScreen)),
     Backup: lazyScreen(() => import('./backupScreens').then((m) => m.BackupScreen)),
     Restore: lazyScreen(() => import('./backupScreens').then((m) => m.RestoreScreen)),

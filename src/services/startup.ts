@@ -4,7 +4,7 @@ import type { Settings } from '@/types/settings';
 import type { LanguagePack } from '@/types/words';
 import { birdToShow } from '@/utils/birds';
 
-import { currentDay } from './device/clock';
+import { getCurrentDay } from './device/clock';
 import { phoneLanguage } from './device/phoneLanguage';
 import { loadBirds } from './diary/birds';
 import { refreshDerivedData } from './diary/derived';
@@ -25,7 +25,7 @@ export interface Startup {
 /** Reads all that the first screen shows, so that it is drawn once and whole. */
 export async function startUp(): Promise<Startup> {
     await refreshDerivedData();
-    const today = currentDay();
+    const today = getCurrentDay();
     const [settings, birds, draft] = await Promise.all([loadSettings(), loadBirds(), findUnfinishedDraft()]);
     const bird = birdToShow(birds, settings.chosenBirdId);
     const [pack, overview] = await Promise.all([

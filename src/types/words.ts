@@ -1,7 +1,7 @@
 import type { Locale } from 'date-fns';
 
 import type { Language } from '@/constants/languages';
-import type { ENGLISH } from '@/locales/en';
+import type ENGLISH from '@/locales/en/app.json';
 
 import type { Day, Tenths } from './diary';
 

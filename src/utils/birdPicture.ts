@@ -37,7 +37,7 @@ function solid(d: string | undefined, paint: Paint, marks?: Mark[]): Solid | und
 
 /** The tightest view that keeps tail and crest on the disc. */
 function frame({ tail, crest }: Plumage): string {
-    if (tail[0] === 'long') return crest ? '-11 -7 116 116' : '-9 1 110 110';
+    if (tail[0] === 'long') return crest ? '-16 -7 117 117' : '-9 1 110 110';
     return crest ? '-1 -6 106 106' : '1 3 98 98';
 }
 

@@ -1,5 +1,5 @@
 import { SPECIES, SPECIES_IDS, type SpeciesId } from '@/constants/species';
-import { ENGLISH } from '@/locales/en';
+import ENGLISH from '@/locales/en/app.json';
 import type { Translate } from '@/types/words';
 
 import { foldText } from './text';

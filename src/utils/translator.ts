@@ -4,7 +4,7 @@ import * as plurals from 'make-plural';
 import { RIGHT_TO_LEFT_LANGUAGES, type Language } from '@/constants/languages';
 import type { TextValues, Translate } from '@/types/words';
 
-export function pluralFormOf(language: Language, count: number): string {
+export function getPluralCategory(language: Language, count: number): string {
     return plurals[language === 'zh-Hans' || language === 'zh-Hant' ? 'zh' : language](count);
 }
 
@@ -15,13 +15,17 @@ export function createTranslator<Key extends string>(
 ): Translate<Key> {
     const i18n = new I18n({ en: english, [language]: texts }, { locale: language, enableFallback: true });
     // English, the fallback, lacks forms such as `few`.
-    i18n.pluralization.register(language, (_, count) => [pluralFormOf(language, count), 'other']);
+    i18n.pluralization.register(language, (_, count) => [getPluralCategory(language, count), 'other']);
 
     // A Latin name inside an Arabic sentence must not reorder its neighbours.
     const [open, close] = RIGHT_TO_LEFT_LANGUAGES.includes(language) ? ['\u2068', '\u2069'] : ['', ''];
-    // One pass, so that a bird named `%{date}` keeps its name.
+    // A single pass, so that a value such as a bird named `%{date}` is not interpolated again.
     i18n.interpolate = (_, message, values: TextValues): string =>
-        message.replace(/%\{(\w+)\}/g, (_match, name: string) => `${open}${values[name]}${close}`);
+        message.replace(/%\{(\w+)\}(\.?)/g, (_match, name: string, period: string) => {
+            const value = String(values[name]);
+            // A value that ends in a period, such as "3. Jan.", replaces the period that follows the placeholder.
+            return open + value + close + (value.endsWith('.') ? '' : period);
+        });
 
     return (key, values) => i18n.t(key, values);
 }

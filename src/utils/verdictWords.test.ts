@@ -1,6 +1,6 @@
 import { enGB } from 'date-fns/locale/en-GB';
 
-import { ENGLISH } from '@/locales/en';
+import ENGLISH from '@/locales/en/app.json';
 
 import { describeAdvice, describeReason } from './verdictWords';
 import { createWords } from './words';

@@ -1,6 +1,6 @@
 import { de } from 'date-fns/locale/de';
 
-import { ENGLISH_PACK } from '@/locales';
+import { ENGLISH_PACK, loadLanguage } from '@/locales';
 
 import { matchLanguage } from './language';
 import { foldText } from './text';
@@ -29,6 +29,18 @@ test('a change keeps its tenths and its sign', () => {
     expect(signedPercent(-5.84)).toBe('−5.8%');
 });
 
+test('a tie rounds up', () => {
+    expect(wordsIn('auto').percent(6.25)).toBe('6.3%');
+});
+
+test('Arabic numbers use Western digits and a decimal point', async () => {
+    expect(wordsIn('auto', await loadLanguage('ar')).number(35.5, 1)).toBe('35.5');
+});
+
+test('in Turkish the sign precedes the percent symbol', async () => {
+    expect(wordsIn('auto', await loadLanguage('tr')).signedPercent(-5)).toBe('−%5,0');
+});
+
 test('a day gains its year outside the current one', () => {
     const { day } = wordsIn('auto');
     expect([day('2026-05-03'), day('2026-05-03', 'weekday'), day('2025-05-03')]).toEqual([
@@ -41,6 +53,11 @@ test('a day gains its year outside the current one', () => {
 test('a name that looks like a placeholder stays as typed', () => {
     const values = { name: '%{day} $& {{weight}}', weight: '9 g', day: '3 May' };
     expect(wordsIn('auto').t('grams.slipMessage', values)).toBe('%{day} $& {{weight}} weighed 9 g on 3 May.');
+});
+
+test('a value that ends in a period does not double the period of the sentence', () => {
+    const values = { name: 'Pip', day: '3. Jan.' };
+    expect(wordsIn('auto').t('warnings.noFood', values)).toBe('Pip ate nothing on 3. Jan.');
 });
 
 test('a missing string falls back to English, while numbers and dates follow the language', () => {

@@ -1,34 +1,24 @@
 import { format } from 'date-fns/format';
 
 import { RIGHT_TO_LEFT_LANGUAGES } from '@/constants/languages';
-import { ENGLISH } from '@/locales/en';
+import ENGLISH from '@/locales/en/app.json';
 import type { Day, Tenths } from '@/types/diary';
 import type { WeightUnit } from '@/types/settings';
 import type { DayStyle, LanguagePack, TextKey, Words } from '@/types/words';
 
 import { dateOf } from './days';
+import { createNumberFormatter, getSign } from './numberFormat';
 import { createTranslator } from './translator';
 
 export function createWords({ language, texts, dateLocale }: LanguagePack, unit: WeightUnit, today: Day): Words {
     const t = createTranslator<TextKey>(language, texts, ENGLISH);
-    const formats: Intl.NumberFormat[] = [];
-
-    // No grouping: `1.250 g` reads as a gram and a quarter to half the world.
-    const number = (value: number, decimals = 0): string =>
-        (formats[decimals] ??= new Intl.NumberFormat(`${language}-u-nu-latn`, {
-            minimumFractionDigits: decimals,
-            maximumFractionDigits: decimals,
-            useGrouping: false,
-        })).format(value);
+    const number = createNumberFormatter(language);
 
     // In Hebrew or Arabic, this keeps a sign on its number and a counter in order.
     const leftToRight = (text: string): string =>
         RIGHT_TO_LEFT_LANGUAGES.includes(language) ? `\u2066${text}\u2069` : text;
 
-    const signed = (value: number): string => {
-        const sign = Math.abs(value) < 0.05 ? '±' : value < 0 ? '−' : '+';
-        return leftToRight(sign + number(Math.abs(value), 1));
-    };
+    const formatPercent = (percent: number): string => t('units.percent', { value: number(percent, 1) });
 
     const grams = (tenths: Tenths): string => t('units.grams', { value: number(tenths / 10, 1) });
 
@@ -53,9 +43,10 @@ export function createWords({ language, texts, dateLocale }: LanguagePack, unit:
         grams,
         weight,
         day,
-        signedGrams: (tenths) => t('units.grams', { value: signed(tenths / 10) }),
-        percent: (percent) => t('units.percent', { value: number(percent, 1) }),
-        signedPercent: (percent) => t('units.percent', { value: signed(percent) }),
+        signedGrams: (tenths) =>
+            t('units.grams', { value: leftToRight(getSign(tenths / 10) + number(Math.abs(tenths / 10), 1)) }),
+        percent: formatPercent,
+        signedPercent: (percent) => leftToRight(getSign(percent) + formatPercent(Math.abs(percent))),
         outOf: (part, whole) => leftToRight(`${part} / ${whole}`),
         list: (items) => items.join(t('formats.listSeparator')),
     };

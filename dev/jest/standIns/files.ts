@@ -72,10 +72,10 @@ export function listFiles(folder: Directory = Paths.document): string[] {
         .sort();
 }
 
-/** Leaves a file in the cache, as the system's pickers do, and gives its address. */
-export function cacheFile(name: string, content: Content): string {
+/** Writes a file under `directory`, as the system's pickers do, and returns its URI. */
+export function cacheFile(name: string, content: Content, directory: Directory = Paths.cache): string {
     return asSystem(() => {
-        const file = new File(Paths.cache, crypto.randomUUID(), name);
+        const file = new File(directory, crypto.randomUUID(), name);
         file.create({ intermediates: true });
         file.write(content);
         return file.uri;

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { Platform } from 'react-native';
 
 import type { Day } from '@/types/diary';
 import { dateOf, dayOf } from '@/utils/days';
@@ -32,10 +33,13 @@ export function resetNotifications(): void {
 export const AndroidImportance = { DEFAULT: 5 };
 export const SchedulableTriggerInputTypes = { DATE: 'date', WEEKLY: 'weekly' };
 export const setNotificationChannelAsync = jest.fn(async () => null);
+export const setNotificationHandler = jest.fn();
 export const dismissAllNotificationsAsync = jest.fn(async () => undefined);
 
 export async function getPermissionsAsync(): Promise<object> {
-    return { status: notifications.status, granted: notifications.status === 'granted' };
+    const granted = notifications.status === 'granted';
+    // Android reports `denied` even before the first request.
+    return { status: Platform.OS === 'android' && !granted ? 'denied' : notifications.status, granted };
 }
 
 export function requestPermissionsAsync(): Promise<object> {

@@ -22,7 +22,7 @@ export function SpeciesField({ value, onChange }: Choosing<SpeciesId>): ReactNod
     return (
         <>
             <PickerField
-                label={t('birdForm.species')}
+                label={t('common.species')}
                 shown={t(`species.${value ?? 'other'}`)}
                 onPress={() => {
                     Keyboard.dismiss();
@@ -46,7 +46,7 @@ function SpeciesSheet({ value, onChange, onClose }: SpeciesSheetProps): ReactNod
     const drawn = useDeferredValue(Infinity, FIRST_ROWS);
     return (
         <Sheet
-            title={t('birdForm.species')}
+            title={t('common.species')}
             onClose={onClose}
             pinned={
                 <SearchField

@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { SPACE } from '@/constants/layout';
 import { useWords } from '@/context/WordsContext';
-import { useBackupDue } from '@/hooks/useBackup';
+import { useBackupDue } from '@/hooks/useBackupDue';
 
 export function BackupNudge(): ReactNode {
     const { t } = useWords();

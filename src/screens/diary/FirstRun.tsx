@@ -9,12 +9,12 @@ import { Rise } from '@/components/Rise';
 import { Screen, ScreenScroll } from '@/components/Screen';
 import { SPACE } from '@/constants/layout';
 import { useWords } from '@/context/WordsContext';
-import { usePickBackup } from '@/hooks/useBackup';
+import { usePickFile } from '@/hooks/usePickFile';
 
 export function FirstRun(): ReactNode {
     const { t } = useWords();
     const navigation = useNavigation();
-    const pickBackup = usePickBackup();
+    const pickFileProps = usePickFile('Restore');
     const { height } = useWindowDimensions();
     return (
         <Screen glow="pair" testID="first-run">
@@ -38,7 +38,7 @@ export function FirstRun(): ReactNode {
                         onPress={() => navigation.navigate('BirdForm')}
                         testID="add-bird"
                     />
-                    <Button small kind="plain" label={t('restore.title')} onPress={pickBackup} testID="restore-pick" />
+                    <Button small kind="plain" label={t('restore.title')} {...pickFileProps} testID="restore-pick" />
                 </View>
             </ScreenScroll>
         </Screen>

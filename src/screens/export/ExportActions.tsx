@@ -26,7 +26,7 @@ export function ExportActions({ bird, range }: ExportActionsProps): ReactNode {
     const notice = count === 0 && !isBackwards ? t('export.empty') : undefined;
     useAnnouncement(notice);
     return (
-        <Card title={count === undefined ? t('common.export') : t('export.count', { count })}>
+        <Card title={count === undefined ? t('common.export') : t('common.records', { count })}>
             {notice ? (
                 <Notice text={notice} testID="export-empty" />
             ) : (

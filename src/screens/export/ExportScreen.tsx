@@ -35,7 +35,7 @@ export function ExportScreen({ route, navigation }: StackProps<'Export'>): React
                         <ExportPeriod bird={bird} />
                     </>
                 ) : (
-                    <EmptyState title={t('export.count', { count: 0 })}>
+                    <EmptyState title={t('common.records', { count: 0 })}>
                         <Button label={t('common.addBird')} onPress={() => navigation.navigate('BirdForm')} />
                     </EmptyState>
                 )}

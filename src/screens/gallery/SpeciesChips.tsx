@@ -19,7 +19,7 @@ export const SpeciesChips = memo(function SpeciesChips({ chosen, onChoose }: Spe
     const { t } = useWords();
     const gutter = useGutter();
     return (
-        <View role="radiogroup" aria-label={t('gallery.species')} style={{ marginHorizontal: -gutter }}>
+        <View role="radiogroup" aria-label={t('common.species')} style={{ marginHorizontal: -gutter }}>
             <FlatList
                 horizontal
                 data={CHOICES}

@@ -5,7 +5,9 @@ import { screen, within } from '@testing-library/react-native';
 
 import { SIGNS } from '@/constants/health';
 import { loadGuide } from '@/locales';
-import { ENGLISH } from '@/locales/en';
+import ENGLISH from '@/locales/en/app.json';
+import JAPANESE from '@/locales/ja/app.json';
+import JAPANESE_GUIDE from '@/locales/ja/guide.json';
 import { loadBanner } from '@/services/ads/banners';
 
 jest.mock('@/services/ads/banners', () => ({
@@ -136,4 +138,15 @@ describe('the ad slot', () => {
         expect(screen.queryByText(ENGLISH.failure.title)).toBeNull();
         expect(listed()).toContain('budgerigar');
     });
+});
+
+test('switching to Japanese translates the UI and the guide pages', async () => {
+    await openGuide();
+    await tap('tab-settings', 'open-language', 'language-ja', 'tab-guide');
+    expect(screen.getByRole('tab', { name: JAPANESE.tabs.Guide })).toBeSelected();
+
+    await tap('guide-cockatiel');
+    const speciesPage = within(screen.getByTestId('species-page'));
+    expect(speciesPage.getByText(JAPANESE.species.cockatiel)).toBeOnTheScreen();
+    expect(speciesPage.getByText(JAPANESE_GUIDE.disclaimer)).toBeOnTheScreen();
 });

@@ -25,7 +25,7 @@ export function HistoryScreen({ navigation, route }: StackProps<'History'>): Rea
         <Screen
             inner
             title={t('common.history')}
-            subtitle={[bird?.name, count !== undefined && t('history.count', { count })].filter(Boolean).join(' · ')}
+            subtitle={[bird?.name, count !== undefined && t('common.records', { count })].filter(Boolean).join(' · ')}
             action={
                 <SquareButton
                     icon={showsCalendar ? 'list-outline' : 'calendar-outline'}

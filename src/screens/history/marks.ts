@@ -1,10 +1,10 @@
 import type { IconName } from '@/components/Icon';
-import { URGENT_SIGNS } from '@/constants/health';
 import { CONDITION_ICONS, EVENT_ICONS, SONG_ICONS } from '@/constants/healthIcons';
 import type { Condition, Sign, SongLevel } from '@/types/diary';
 import type { HistoryItem } from '@/types/history';
 import type { Colors } from '@/types/theme';
 import type { TextKey, Words } from '@/types/words';
+import { isUrgentSign } from '@/utils/verdict';
 
 /** How a logged value looks, the same in a row and in the calendar. */
 export interface Mark {
@@ -31,7 +31,7 @@ export function songMark(level: SongLevel): Mark {
 }
 
 function signMark(sign: Sign): Mark {
-    return URGENT_SIGNS.some((urgent) => urgent === sign)
+    return isUrgentSign(sign)
         ? { label: `signs.${sign}.name`, icon: 'warning', fill: 'dangerWash', ink: 'danger' }
         : { label: `signs.${sign}.name`, icon: 'eye', fill: 'cautionWash', ink: 'caution' };
 }

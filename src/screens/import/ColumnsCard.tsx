@@ -21,8 +21,7 @@ export function ColumnsCard({ columns, roles, onChange }: ColumnsCardProps): Rea
     const listed = columns.flatMap((column, index) =>
         column.heading || column.samples.length ? { column, index } : [],
     );
-    const nameOf = (role?: ColumnRole | null): string =>
-        t(!role ? 'import.leaveOut' : role === 'species' ? 'import.species' : `common.${role}`);
+    const nameOf = (role?: ColumnRole | null): string => t(role ? `common.${role}` : 'import.leaveOut');
 
     return (
         <Card flush title={t('import.columns')}>

@@ -5,7 +5,7 @@ import { Screen, ScreenScroll } from '@/components/Screen';
 import { EmptyState, LoadingState } from '@/components/States';
 import { useWords } from '@/context/WordsContext';
 import { useLog } from '@/hooks/useImport';
-import { usePickLog } from '@/hooks/usePickLog';
+import { usePickFile } from '@/hooks/usePickFile';
 import type { StackProps } from '@/types/routes';
 import { describeRefusal } from '@/utils/csv/logMessages';
 import { LogRefusal } from '@/utils/csv/refusal';
@@ -17,7 +17,7 @@ export function ImportScreen({ route }: StackProps<'Import'>): ReactNode {
     const { t } = useWords();
     const { file } = route.params;
     const { data: log, error } = useLog(file);
-    const pickLog = usePickLog();
+    const pickFileProps = usePickFile('Import');
     return (
         <Screen inner title={t('import.run')} subtitle={file.name} testID="import-screen">
             <ScreenScroll form>
@@ -28,7 +28,7 @@ export function ImportScreen({ route }: StackProps<'Import'>): ReactNode {
                         message={error instanceof LogRefusal ? describeRefusal(error, t) : describeFailure(error, t)}
                         testID="import-refused"
                     >
-                        <Button label={t('import.another')} onPress={pickLog} testID="import-another" />
+                        <Button label={t('common.pickAnother')} {...pickFileProps} testID="import-another" />
                     </EmptyState>
                 ) : log ? (
                     <LogPreview key={file.uri} file={file} log={log} />

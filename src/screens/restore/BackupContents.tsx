@@ -22,7 +22,7 @@ export function BackupContents({ backup: { head, records, photoCount } }: Backup
             testID="restore-contents"
         >
             <AppText size="label">
-                {list([t('history.count', { count: head.entryCount }), t('restore.photos', { count: photoCount })])}
+                {list([t('common.records', { count: head.entryCount }), t('restore.photos', { count: photoCount })])}
             </AppText>
             {head.birds.map(({ id, name, speciesId }) => {
                 const own = records.get(id);
@@ -32,7 +32,7 @@ export function BackupContents({ backup: { head, records, photoCount } }: Backup
                         <View style={styles.words}>
                             <AppText bold>{name}</AppText>
                             <AppText quiet size="caption">
-                                {t('history.count', { count: own?.count ?? 0 })}
+                                {t('common.records', { count: own?.count ?? 0 })}
                                 {own && `\n${day(own.from, 'full')}`}
                                 {own && own.count > 1 && ` – ${day(own.to, 'full')}`}
                             </AppText>

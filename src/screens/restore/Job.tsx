@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { EmptyState, ErrorState } from '@/components/States';
 import { useWords } from '@/context/WordsContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { PickFileProps } from '@/hooks/usePickFile';
 import { BackupRefusal } from '@/services/backup/format';
 import type { Watcher } from '@/services/backup/progress';
 
@@ -15,12 +16,12 @@ interface JobProps<Result> {
     work: (watcher: Watcher) => Promise<Result>;
     failureTitle: string;
     /** Offered where the file is at fault, so that trying again would not help. */
-    onPickAnother?: () => void;
+    pickFileProps?: PickFileProps;
     children: (result: Result, runAgain: () => void) => ReactNode;
 }
 
 /** Runs long work while it is on screen, showing its progress, then its failure or result. Leaving calls it off. */
-export function Job<Result>({ work, failureTitle, onPickAnother, children }: JobProps<Result>): ReactNode {
+export function Job<Result>({ work, failureTitle, pickFileProps, children }: JobProps<Result>): ReactNode {
     const { t } = useWords();
     const [stage, setStage] = useState<Stage<Result>>({ share: 0 });
     const [attempt, setAttempt] = useState(0);
@@ -50,9 +51,7 @@ export function Job<Result>({ work, failureTitle, onPickAnother, children }: Job
             message={t(`restore.refused.${error.reason}`)}
             testID="backup-refused"
         >
-            {onPickAnother && (
-                <Button label={t('restore.pickAnother')} onPress={onPickAnother} testID="restore-another" />
-            )}
+            {pickFileProps && <Button label={t('common.pickAnother')} {...pickFileProps} testID="restore-another" />}
         </EmptyState>
     );
 }

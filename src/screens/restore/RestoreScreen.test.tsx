@@ -1,6 +1,16 @@
 import { rewrite } from '@dev/backup/forge';
 import { launchApp, settle, tap } from '@dev/jest/app';
-import { daysAgo, disk, documentPicker, listFiles, setAppState, setToday, shareSheet, sql } from '@dev/jest/phone';
+import {
+    daysAgo,
+    disk,
+    documentPicker,
+    listFiles,
+    notifications,
+    setAppState,
+    setToday,
+    shareSheet,
+    sql,
+} from '@dev/jest/phone';
 import { seedBird, seedSettings, seedWeights } from '@dev/jest/seed';
 import { screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
@@ -37,6 +47,13 @@ describe('restoring', () => {
         expect(screen.getByText('Your diary is restored.')).toBeOnTheScreen();
         await tap('open-history');
         expect(screen.getAllByTestId('history-row')[0]).toHaveTextContent(/90\.2\sg/);
+    });
+
+    test('a backup with a reminder requests notification permission', async () => {
+        await launchApp();
+        await pick('restore-pick', rewrite(BACKUP, 'diary', /"reminderTime":[^,}]+/, '"reminderTime":"07:30"'));
+        await tapAndWait('confirm-yes');
+        expect(notifications.status).toBe('granted');
     });
 
     test('names the cause of a refusal, and takes another file', async () => {

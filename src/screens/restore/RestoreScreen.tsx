@@ -8,11 +8,13 @@ import { SPACE } from '@/constants/layout';
 import { useMessages } from '@/context/MessageContext';
 import { useSettingsActions } from '@/context/SettingsContext';
 import { useWords } from '@/context/WordsContext';
-import { usePickBackup } from '@/hooks/useBackup';
+import { usePickFile } from '@/hooks/usePickFile';
 import type { Watcher } from '@/services/backup/progress';
 import { inspectBackup, type InspectedBackup } from '@/services/backup/readBackup';
 import { restoreBackup } from '@/services/backup/restoreBackup';
 import { discardPickedFile } from '@/services/device/filePicker';
+import { loadSettings } from '@/services/diary/settings';
+import { askReminderPermission } from '@/services/reminder/reminder';
 import type { StackProps } from '@/types/routes';
 
 import { BackupContents } from './BackupContents';
@@ -21,14 +23,16 @@ import { Job } from './Job';
 export function RestoreScreen({ navigation, route }: StackProps<'Restore'>): ReactNode {
     const { file } = route.params;
     const { t } = useWords();
-    const { toast } = useMessages();
+    const { toast, showFailure } = useMessages();
     const { reloadSettings } = useSettingsActions();
     const [agreedTo, setAgreedTo] = useState<InspectedBackup | null>(null);
-    const onFailure = { failureTitle: t('restore.failed'), onPickAnother: usePickBackup() };
-    useEffect(() => () => discardPickedFile(file), [file]);
+    const onFailure = { failureTitle: t('restore.failed'), pickFileProps: usePickFile('Restore') };
+    useEffect(() => () => discardPickedFile(file.uri), [file]);
 
     const restore = async (backup: InspectedBackup, watcher: Watcher): Promise<void> => {
         await restoreBackup(backup, watcher);
+        // Notification permission is per device, so a restored `reminderTime` has to request it.
+        if ((await loadSettings()).reminderTime) await askReminderPermission(t).catch(showFailure);
         await reloadSettings();
         toast(t('restore.done'));
         if (!watcher.signal.aborted) navigation.popTo('Tabs', { screen: 'Diary' });

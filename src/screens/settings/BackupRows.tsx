@@ -4,14 +4,14 @@ import type { ReactNode } from 'react';
 import { ListRow, type ListRowProps } from '@/components/ListRow';
 import { useSettings } from '@/context/SettingsContext';
 import { useWords } from '@/context/WordsContext';
-import { usePickBackup } from '@/hooks/useBackup';
+import { usePickFile } from '@/hooks/usePickFile';
 import { dayOf } from '@/utils/days';
 
 export function BackupRows({ last }: Pick<ListRowProps, 'last'>): ReactNode {
     const { t, day } = useWords();
     const navigation = useNavigation();
     const { lastBackupAt } = useSettings();
-    const pickBackup = usePickBackup();
+    const pickFileProps = usePickFile('Restore');
     return (
         <>
             <ListRow
@@ -27,7 +27,7 @@ export function BackupRows({ last }: Pick<ListRowProps, 'last'>): ReactNode {
                 last={last}
                 icon="refresh-outline"
                 label={t('restore.title')}
-                onPress={pickBackup}
+                {...pickFileProps}
                 testID="restore-pick"
             />
         </>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ListRow';
 import { useWords } from '@/context/WordsContext';
-import { usePickLog } from '@/hooks/usePickLog';
+import { usePickFile } from '@/hooks/usePickFile';
 
 interface ImportRowProps {
     last?: boolean;
@@ -10,14 +10,14 @@ interface ImportRowProps {
 
 export function ImportRow({ last }: ImportRowProps): ReactNode {
     const { t } = useWords();
-    const pickLog = usePickLog();
+    const pickFileProps = usePickFile('Import');
     return (
         <ListRow
             last={last}
             icon="grid-outline"
             label={t('import.title')}
             detail={t('import.hint')}
-            onPress={pickLog}
+            {...pickFileProps}
             testID="import-pick"
         />
     );

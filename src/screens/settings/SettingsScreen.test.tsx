@@ -3,22 +3,28 @@ import { Linking, StyleSheet } from 'react-native';
 
 import { ACCENTS, DARK_SURFACES, LIGHT_SURFACES } from '@/constants/theme';
 import { FOLLOW_DELAY_MS } from '@/hooks/useFollower';
+import GERMAN from '@/locales/de/app.json';
+import NORWEGIAN from '@/locales/nb/app.json';
+import PORTUGUESE from '@/locales/pt/app.json';
+import TRADITIONAL_CHINESE from '@/locales/zh-Hant/app.json';
 import { changeBird, deleteBird } from '@/services/diary/birds';
 import { loadSettings } from '@/services/diary/settings';
 import { launchApp, pickMoment, restartApp, settle, tap } from '@dev/jest/app';
-import { daysAgo, disk, holdTimers, notifications, setAppState, setDisplay, setToday, TODAY } from '@dev/jest/phone';
+import {
+    daysAgo,
+    disk,
+    holdTimers,
+    notifications,
+    region,
+    setAppState,
+    setDisplay,
+    setToday,
+    TODAY,
+} from '@dev/jest/phone';
 import { seedBird, seedEntry, seedSettings, seedWeights } from '@dev/jest/seed';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { version: '3.2.1' } } }));
 jest.mock('@/hooks/useUploadRunner', () => ({ useUploadRunner: () => undefined }));
-jest.mock('@/locales/translations', () => ({
-    TRANSLATIONS: {
-        de: {
-            app: async () => ({ default: { reminder: { title: 'Zeit zum Wiegen' } } }),
-            dates: async () => jest.requireActual('date-fns/locale/de').de,
-        },
-    },
-}));
 
 const fillsIn = (element) =>
     element
@@ -92,6 +98,16 @@ describe('settings', () => {
         expect(screen.getByTestId('open-language')).toHaveTextContent(/日本語/);
         await tap('open-language', 'device-language');
         expect((await loadSettings()).locale).toBeNull();
+    });
+
+    test.each([
+        ['zh-TW', TRADITIONAL_CHINESE],
+        ['pt-BR', PORTUGUESE],
+        ['no', NORWEGIAN],
+    ])('a phone set to %s starts in that language', async (languageTag, messages) => {
+        region.languages = [languageTag];
+        await launchApp();
+        expect(screen.getByText(messages.firstRun.promise)).toBeOnTheScreen();
     });
 
     test('the widget goes back to Diary’s bird when its own is deleted', async () => {
@@ -207,6 +223,8 @@ describe('the daily reminder', () => {
         await aMomentLater();
         await tap('open-language', 'language-de');
         await aMomentLater();
-        expect(notifications.scheduled.map(({ content }) => content.title)).toEqual(Array(7).fill('Zeit zum Wiegen'));
+        expect(notifications.scheduled.map(({ content }) => content.title)).toEqual(
+            Array(7).fill(GERMAN.reminder.title),
+        );
     });
 });

@@ -7,7 +7,7 @@ import { SIZE } from '@/constants/layout';
 import { ThemeContext } from '@/context/ThemeContext';
 import { useLanguagePack, WordsContext } from '@/context/WordsContext';
 import { ENGLISH_PACK } from '@/locales';
-import { currentDay } from '@/services/device/clock';
+import { getCurrentDay } from '@/services/device/clock';
 import { phoneLanguage } from '@/services/device/phoneLanguage';
 import { DiaryFault } from '@/utils/diaryFault';
 import { buildTheme } from '@/utils/theme';
@@ -22,7 +22,7 @@ interface StartupFailureScreenProps {
 export function StartupFailureScreen({ error, onRetry }: StartupFailureScreenProps): ReactNode {
     const pack = useLanguagePack(phoneLanguage(), ENGLISH_PACK);
     const dark = useColorScheme() === 'dark';
-    const words = useMemo(() => createWords(pack, 'auto', currentDay()), [pack]);
+    const words = useMemo(() => createWords(pack, 'auto', getCurrentDay()), [pack]);
     const theme = useMemo(() => buildTheme('blue', dark, pack.language), [dark, pack]);
     const message =
         error instanceof DiaryFault

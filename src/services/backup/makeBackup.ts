@@ -1,5 +1,5 @@
 import { read, type Database } from '@/services/database/connection';
-import { currentDay } from '@/services/device/clock';
+import { getCurrentDay } from '@/services/device/clock';
 import { readPhotoFile } from '@/services/device/photoFolder';
 import { shareFile } from '@/services/device/sharing';
 import { selectBirds } from '@/services/diary/birds';
@@ -63,7 +63,7 @@ async function writeBackup(db: Database, append: Append, createdAt: Instant, rep
 /** Hands the whole diary to the share sheet. It holds the database while it writes, so the file is of one moment. */
 export async function makeBackup(watcher: Watcher): Promise<void> {
     const createdAt = new Date().toISOString();
-    await shareFile({ title: `Plumeko backup ${currentDay()}`, kind: 'tar' }, (append) =>
+    await shareFile({ title: `Plumeko backup ${getCurrentDay()}`, kind: 'tar' }, (append) =>
         read((db) => writeBackup(db, append, createdAt, reporterFor(watcher))),
     );
     await saveSettings({ lastBackupAt: createdAt });

@@ -5,7 +5,6 @@ import { seedBird, seedEntry, seedPhoto, seedSettings, seedWeights } from '@dev/
 import { changeBird, loadBirds } from '@/services/diary/birds';
 import { loadEntry, markDay, saveEntry } from '@/services/diary/entries';
 import { loadOverview } from '@/services/diary/overview';
-import { loadSettings } from '@/services/diary/settings';
 
 const later = (hour = 15) => setNow(`${TODAY}T${hour}:00:00Z`);
 const weights = async () => (await sql('SELECT date, weight_tenths FROM entries ORDER BY date')).map(Object.values);

@@ -21,7 +21,7 @@ export async function readPickedFile(
     return new Uint8Array(await file.slice(start, start + length).arrayBuffer());
 }
 
-export function discardPickedFile({ uri }: PickedFile): void {
+export function discardPickedFile(uri: string): void {
     picked.delete(uri);
     URL.revokeObjectURL(uri);
 }

@@ -11,9 +11,12 @@ export async function encodeJpeg(uri: string, longEdge: number): Promise<string>
     let picture = await context.renderAsync();
     try {
         const { width, height } = picture;
-        if (Math.max(width, height) > longEdge) {
+        const scale = longEdge / Math.max(width, height);
+        if (scale < 1) {
+            // Given one dimension, iOS derives a fractional other, which leaves a semi-transparent edge.
+            const scaleEdge = (pixels: number): number => Math.max(1, Math.round(pixels * scale));
             const original = picture;
-            picture = await context.resize(width >= height ? { width: longEdge } : { height: longEdge }).renderAsync();
+            picture = await context.resize({ width: scaleEdge(width), height: scaleEdge(height) }).renderAsync();
             original.release();
         }
         return (await picture.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY })).uri;

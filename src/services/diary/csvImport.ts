@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { read, type Database } from '@/services/database/connection';
 import type { CsvRecord, ImportedBird } from '@/types/csv';
 import type { Bird, Day, Instant } from '@/types/diary';
+import { NEW_BIRD } from '@/utils/birds';
 import { BLANK_ENTRY } from '@/utils/entry';
 
 import { writeDiary } from './changes';
@@ -39,9 +40,7 @@ export function planImport(birds: ImportedBird[]): Promise<PlannedBird[]> {
 }
 
 async function addImportedBird(db: Database, { name, speciesId }: ImportedBird, now: Instant): Promise<string> {
-    const unknown = { sex: null, birthDate: null, avatarFile: null, grownOn: null, chosenUsuals: [] };
-    const stamps = { id: randomUUID(), createdAt: now, updatedAt: now };
-    const bird: Bird = { ...unknown, ...stamps, name, speciesId, growing: false, archived: false };
+    const bird: Bird = { ...NEW_BIRD, id: randomUUID(), name, speciesId, createdAt: now, updatedAt: now };
     await putBirds(db, [bird]);
     return bird.id;
 }

@@ -6,6 +6,7 @@ import {
     SchedulableTriggerInputTypes,
     scheduleNotificationAsync,
     setNotificationChannelAsync,
+    setNotificationHandler,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -15,6 +16,16 @@ import type { Alarm } from '@/utils/reminderPlan';
 export { dismissAllNotificationsAsync as dismissShown } from 'expo-notifications';
 
 const channelId = 'daily-reminder';
+
+// Without a handler, a notification that fires while the app is in the foreground is dropped.
+setNotificationHandler({
+    handleNotification: async () => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: false,
+        shouldSetBadge: false,
+    }),
+});
 
 async function nameChannel(t: Translate): Promise<void> {
     if (Platform.OS !== 'android') return;
@@ -31,15 +42,9 @@ export async function askPermission(t: Translate): Promise<void> {
     await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
 }
 
-/** A reminder that came with a restored backup has not been asked about on this phone. */
-async function askIfNeverAsked(t: Translate): Promise<void> {
-    if ((await getPermissionsAsync()).status === 'undetermined') await askPermission(t);
-}
-
 export async function replaceAlarms(alarms: Alarm[], t: Translate): Promise<void> {
     await cancelAllScheduledNotificationsAsync();
     if (!alarms.length) return;
-    await askIfNeverAsked(t);
     await nameChannel(t);
     // All are handed over at once: the app may be on its way to the background.
     await Promise.all(

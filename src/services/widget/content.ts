@@ -1,7 +1,7 @@
 import { INK, PAPER } from '@/constants/theme';
 import { loadLanguage } from '@/locales';
 import { read, type Database } from '@/services/database/connection';
-import { currentDay } from '@/services/device/clock';
+import { getCurrentDay } from '@/services/device/clock';
 import { phoneLanguage } from '@/services/device/phoneLanguage';
 import { photoAddress } from '@/services/device/photoFolder';
 import { selectBirds } from '@/services/diary/birds';
@@ -38,7 +38,7 @@ export async function loadWidgetContent(): Promise<WidgetContent> {
         return { settings, bird, record: bird && (await selectShownRecord(db, bird.id)) };
     });
     const pack = await loadLanguage(settings.locale ?? phoneLanguage());
-    const { t, weight, day } = createWords(pack, settings.weightUnit, currentDay());
+    const { t, weight, day } = createWords(pack, settings.weightUnit, getCurrentDay());
     const { accent, onAccent } = colorsOf(settings.themeColor, false);
     const file = record?.file ?? bird?.avatarFile;
 

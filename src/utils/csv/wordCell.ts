@@ -1,6 +1,6 @@
 import { CONDITIONS, SONG_LEVELS } from '@/constants/health';
 import { SPECIES, SPECIES_IDS, type SpeciesId } from '@/constants/species';
-import { ENGLISH } from '@/locales/en';
+import ENGLISH from '@/locales/en/app.json';
 import type { Condition, SongLevel } from '@/types/diary';
 import type { Translate } from '@/types/words';
 import { foldText } from '@/utils/text';

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { CSV_HEADER } from '@/constants/csv';
-import { ENGLISH } from '@/locales/en';
+import ENGLISH from '@/locales/en/app.json';
 import type { BirdRecords } from '@/types/csv';
 import type { Tenths } from '@/types/diary';
 

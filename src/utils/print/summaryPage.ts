@@ -39,6 +39,8 @@ export function summaryPage(bird: Bird, record: VetRecord, words: Words): string
     const lineCount = sections
         .flatMap(({ lines }) => lines)
         .reduce((count, { text }) => count + Math.ceil(text.length / LINE_CHARACTERS), 0);
+    const renderSections = (...ids: SummarySection['id'][]): Markup[] =>
+        sections.filter(({ id }) => ids.includes(id)).map(sectionMarkup);
     return html`<!doctype html>
         <html lang="${language}" dir="${RIGHT_TO_LEFT_LANGUAGES.includes(language) ? 'rtl' : 'ltr'}">
             <head>
@@ -58,7 +60,13 @@ export function summaryPage(bird: Bird, record: VetRecord, words: Words): string
                 </header>
                 <div class="figures">${[...figures, ...trendFigures(record.days, words)].map(figureMarkup)}</div>
                 ${chartMarkup(record, idealBandOf(bird), words)}
-                <main class="${lineCount > ROOMY_LINES ? 'crowded' : ''}">${sections.map(sectionMarkup)}</main>
+                <main class="${lineCount > ROOMY_LINES ? 'crowded' : ''}">
+                    <div class="columns">
+                        <div>${renderSections('warnings', 'daily')}</div>
+                        <div>${renderSections('signs', 'events')}</div>
+                    </div>
+                    ${renderSections('notes')}
+                </main>
                 <footer>${t('summary.caveat')}</footer>
             </body>
         </html>`.source;
