@@ -69,7 +69,7 @@ const COLOUR = String.raw`/^#([0-9a-f]{3,4}){1,2}$|#[0-9a-f]{6}\b|\b(rgb|hsl)a?\
 const COLOUR_LITERALS = [
     `Literal[value=${COLOUR}]`,
     `TemplateElement[value.raw=${COLOUR}]`,
-    ':matches(Property[key.name=/color$/i], JSXAttribute[name.name=/^(fill|stroke|.*color)$/i]) > Literal[value=/^(white|black|red|gr[ae]y)$/]',
+    ':matches(Property[key.name=/color$/i], JSXAttribute[name.name=/^(fill|stroke|.*color)$/i]) > Literal[value=/^(white|black|red|gr[ae]y|transparent)$/]',
 ].map((selector) => ({ selector, message: 'Colours come from the theme, or for artwork from constants.' }));
 const TEXT_LITERALS = [
     'JSXText[value=/[a-z]/i]',

@@ -32,6 +32,10 @@ function phone(displayName, { watchPlugins, ...preset }, testMatch, otherPlatfor
         displayName,
         id: `plumeko-${displayName}`,
         transform: { ...preset.transform, [CODE]: ['<rootDir>/dev/jest/transform.js', preset.transform[CODE][1]] },
+        // yoga-layout ships only as an ES module, so it is added to the packages that Babel transforms.
+        transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+            pattern.replace('(?!(', '(?!(yoga-layout|'),
+        ),
         testMatch: testMatch.map((name) => `<rootDir>/{src,dev/jest}/**/${name}`),
         testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`, `<rootDir>/(${PURE_FOLDERS.join('|')})/.*\\.ts$`],
         moduleNameMapper: { ...Object.fromEntries(standIns), ...ALIASES, ...preset.moduleNameMapper },

@@ -29,7 +29,10 @@ test.each(['fail', 'kill'] as const)('"%s" reaches every write of a save with a 
         },
     });
     expect(writes).toBeGreaterThan(8);
-    expect(outcomes).toEqual([...Array(writes).fill(false), true]);
+    const expectedOutcomes = [...Array(writes).fill(false), true];
+    // The second write deletes the picker's cached copy, and its failure does not fail the save.
+    expectedOutcomes[1] = fault === 'fail';
+    expect(outcomes).toEqual(expectedOutcomes);
 });
 
 test('a full disk tears a write, and still lets the file be deleted', () => {

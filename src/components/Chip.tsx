@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SIZE } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
@@ -56,7 +55,6 @@ export function Chip({
 
 const styles = StyleSheet.create({
     face: {
-        minHeight: SIZE.target - SIZE.ledge,
         flexDirection: 'row',
         gap: 5,
         paddingHorizontal: 8,

@@ -21,11 +21,19 @@ export function DayField({ value, onChange, onClear, latest, style, ...field }: 
     const today = useToday();
     const [unfolded, setUnfolded] = useState(false);
 
+    // The iOS calendar resets only when its `value` changes, so a refused day must first pass through that prop.
+    const [pendingDay, setPendingDay] = useState<Day | null>(null);
+    const selectDay = async (selectedDay: Day): Promise<void> => {
+        setPendingDay(selectedDay);
+        await onChange(selectedDay);
+        setPendingDay(null);
+    };
+
     const picker = {
-        value: atUtcNoon(value ?? today),
+        value: atUtcNoon(pendingDay ?? value ?? today),
         maximumDate: latest ? atUtcNoon(latest) : undefined,
         timeZoneName: 'UTC',
-        onValueChange: (_event: unknown, picked: Date): void => void onChange(picked.toISOString().slice(0, 10)),
+        onValueChange: (_event: unknown, picked: Date): void => void selectDay(picked.toISOString().slice(0, 10)),
     };
     const open = (): void => {
         Keyboard.dismiss();

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Platform, ScrollView } from 'react-native';
 
 import { OUTLINE, RADIUS, SIZE, SPACE } from '@/constants/layout';
 import type { Answer, Question } from '@/context/MessageContext';
@@ -20,8 +20,12 @@ export function Dialog({ question, onAnswer }: DialogProps): ReactNode {
     const styles = useStyles();
     const { t } = useWords();
     const { title, message, yes, no = t('common.cancel'), destructive } = question;
+    // The iOS keyboard is drawn above the overlay, and would cover the buttons.
+    useEffect(() => {
+        if (Platform.OS === 'ios') Keyboard.dismiss();
+    }, []);
     return (
-        <Scrim label={title} place="center" onDismiss={() => onAnswer('dismissed')}>
+        <Scrim label={title} variant="dialog" onDismiss={() => onAnswer('dismissed')}>
             <Rise style={styles.dialog} testID="dialog" onAccessibilityEscape={() => onAnswer('dismissed')}>
                 <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
                     <AppText bold size="button" role="heading">

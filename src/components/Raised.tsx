@@ -81,8 +81,9 @@ const useStyles = themedStyles(({ colors }) => ({
         borderColor: colors.outline,
         borderWidth: OUTLINE.control,
     },
+    // No `flexGrow`: inside an auto-height frame, Yoga would grow it to the height of the frame's parent.
     face: {
-        flexGrow: 1,
+        minHeight: SIZE.target - SIZE.ledge,
         alignItems: 'center',
         justifyContent: 'center',
         backgroundColor: colors.card,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZE, SPACE } from '@/constants/layout';
@@ -37,7 +37,12 @@ export function Screen({ title, subtitle, keepCase, inner, action, glow, testID,
     return (
         <View style={styles.page} testID={testID}>
             <Backdrop glow={glow} />
-            <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top }]}>
+            {/* iOS uses `automaticallyAdjustKeyboardInsets`, which also scrolls to the focused input. */}
+            <KeyboardAvoidingView
+                enabled={Platform.OS !== 'ios'}
+                behavior="padding"
+                style={[styles.fill, { paddingTop: top }]}
+            >
                 {title !== undefined && (
                     <Row style={[styles.header, { paddingHorizontal: gutter, maxWidth: SIZE.page + 2 * gutter }]}>
                         {inner && (
@@ -89,6 +94,7 @@ export function ScreenScroll({ form, contentContainerStyle, ...rest }: ScreenScr
     const pageStyle = usePageStyle(form ? SIZE.form : SIZE.page);
     return (
         <ScrollView
+            automaticallyAdjustKeyboardInsets
             keyboardShouldPersistTaps="handled"
             {...rest}
             contentContainerStyle={[pageStyle, styles.stack, contentContainerStyle]}

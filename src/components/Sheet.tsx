@@ -28,7 +28,7 @@ export function Sheet({ title, onClose, pinned, padded, children }: SheetProps):
     const { t } = useWords();
     const { top, bottom } = useSafeAreaInsets();
     return (
-        <Scrim label={title} place="flex-end" onDismiss={onClose}>
+        <Scrim label={title} variant="sheet" onDismiss={onClose}>
             <Rise
                 distance={80}
                 style={[styles.sheet, { marginTop: top + SIZE.target }, pinned !== undefined && styles.tall]}

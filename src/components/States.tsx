@@ -16,7 +16,7 @@ export function LoadingState(): ReactNode {
     const { t } = useWords();
     return (
         <View style={styles.centered} testID="loading">
-            <ActivityIndicator size="large" color={colors.link} aria-label={t('common.loading')} />
+            <ActivityIndicator size="large" color={colors.link} accessibilityLabel={t('common.loading')} />
         </View>
     );
 }

@@ -42,6 +42,6 @@ export function Tile({ label, icon, detail, statusFill, ...rest }: TileProps): R
 }
 
 const styles = StyleSheet.create({
-    tile: { flexGrow: 1, flexBasis: 140, alignSelf: 'stretch' },
-    face: { alignItems: 'stretch', justifyContent: 'space-between', gap: 4, padding: SPACE.fields },
+    tile: { flexGrow: 1, flexBasis: 140, alignSelf: 'stretch', flexDirection: 'row' },
+    face: { flex: 1, alignItems: 'stretch', justifyContent: 'space-between', gap: 4, padding: SPACE.fields },
 });

@@ -34,6 +34,7 @@ export function WeightInput(props: WeightInputProps): ReactNode {
 }
 
 const useStyles = themedStyles(({ fonts }) => ({
-    figure: { ...fonts.bold, minHeight: 64, fontSize: FONT_SIZES.hero, textAlign: 'center' },
+    // Fixed height: on Android a relayout applies `selectTextOnFocus`, so the next digit would replace the value.
+    figure: { ...fonts.bold, height: 64, includeFontPadding: false, fontSize: FONT_SIZES.hero, textAlign: 'center' },
     long: { fontSize: FONT_SIZES.title },
 }));

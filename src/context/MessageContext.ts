@@ -19,7 +19,6 @@ export interface ToastAction {
 }
 
 export interface Messages {
-    /** Never ask from an open Sheet: iOS shows one modal at a time. */
     ask: (question: Question) => Promise<Answer>;
     toast: (text: string, action?: ToastAction) => void;
     /** Tells the keeper that an action failed, and why. */

@@ -3,6 +3,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 import type { Language } from '@/constants/languages';
 import type { LanguagePack } from '@/types/words';
 
+import { createDateLocale } from './dateLocale';
 import ENGLISH from './en/app.json';
 import { TRANSLATIONS } from './translations';
 
@@ -11,8 +12,8 @@ export const ENGLISH_PACK: LanguagePack = { language: 'en', texts: ENGLISH, date
 export async function loadLanguage(language: Language): Promise<LanguagePack> {
     if (language === 'en') return ENGLISH_PACK;
     const translation = TRANSLATIONS[language];
-    const [texts, dateLocale] = await Promise.all([translation.app(), translation.dates()]);
-    return { language, texts: texts.default, dateLocale };
+    const [texts, dateNames] = await Promise.all([translation.app(), translation.dates()]);
+    return { language, texts: texts.default, dateLocale: createDateLocale(language, dateNames.default) };
 }
 
 export async function loadGuide(language: Language): Promise<{ texts: object; english: object }> {

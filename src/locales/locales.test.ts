@@ -4,6 +4,9 @@ import { format } from 'date-fns/format';
 
 import { LANGUAGES } from '@/constants/languages';
 import { getPluralCategory } from '@/utils/translator';
+import { getDateFnsLocale } from '@dev/tools/buildDateNames';
+
+import { loadLanguage } from '.';
 
 const COUNTS = Array.from({ length: 1000 }, (_, count) => count);
 
@@ -102,6 +105,15 @@ describe.each(LANGUAGES.filter((language) => language !== 'en'))('[%s]', (langua
             const labels = keys.map((key) => messages[key]);
             expect(labels).toEqual([...new Set(labels)]);
         }
+    });
+
+    test('formats dates as the complete date-fns locale does', async () => {
+        const { dateLocale } = await loadLanguage(language);
+        const datePatterns = ['short', 'weekday', 'full', 'month'].map((style) => messages[`app:formats.${style}`]);
+        const pattern = [...datePatterns, 'cccccc', 'h:mm a'].join(' | ');
+        const dates = Array.from({ length: 12 }, (_, month) => new Date(2026, month, 1, month * 2));
+        const formatDates = (locale) => dates.map((date) => format(date, pattern, { locale }));
+        expect(formatDates(dateLocale)).toEqual(formatDates(getDateFnsLocale(language)));
     });
 
     test('has date patterns with the day and the Gregorian year where English has them', () => {

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
@@ -18,6 +18,9 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
     Guide: 'book-outline',
     Settings: 'settings-outline',
 };
+
+// iOS has no accessibility trait for `tab`, so VoiceOver would announce no role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
     const styles = useStyles();
@@ -42,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                     return (
                         <View key={route.key} style={styles.tab}>
                             <Raised
-                                role="tab"
+                                role={TAB_ROLE}
                                 aria-selected={current}
                                 label={t(`tabs.${name}`)}
                                 onPress={open}

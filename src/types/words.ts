@@ -19,6 +19,22 @@ export type Translate<Key extends string = TextKey> = (key: Key, values?: TextVa
 /** `short` (3 May) and `weekday` (Sun 3 May) gain the year outside the current one. */
 export type DayStyle = 'short' | 'weekday' | 'full' | 'month';
 
+interface MonthAndWeekdayNames {
+    months: Record<'abbreviated' | 'wide', string[]>;
+    /** Index 0 is Sunday. */
+    weekdays: Record<'short' | 'abbreviated' | 'wide', string[]>;
+}
+
+/** The content of a language's dates.json. */
+export interface DateNames {
+    weekStartsOn: number;
+    am: string;
+    pm: string;
+    /** The forms used inside a date, such as the genitive in Russian. */
+    formatting: MonthAndWeekdayNames;
+    standalone: MonthAndWeekdayNames;
+}
+
 export interface LanguagePack {
     language: Language;
     texts: object;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Screen, ScreenScroll } from '@/components/Screen';
@@ -43,6 +44,8 @@ export function BirdFormScreen({ route, navigation }: StackProps<'BirdForm'>): R
         guard.leave(() => navigation.popTo('Tabs', { screen: 'Diary' }));
     };
     const save = useSingleRun(async () => {
+        // A validation error scrolls into view through `focus()`, which is a no-op on the focused input.
+        Keyboard.dismiss();
         await avatar.settled();
         if (!guard.hasLeft()) await handleSubmit(store)();
     }, t('failure.notSaved'));

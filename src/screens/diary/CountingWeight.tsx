@@ -3,6 +3,7 @@ import { Animated, Easing, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { MOTION_MS } from '@/constants/layout';
+import { useTheme } from '@/context/ThemeContext';
 import { useWords } from '@/context/WordsContext';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { Tenths } from '@/types/diary';
@@ -15,6 +16,8 @@ interface CountingWeightProps {
 /** The true figure is always in place for a screen reader; the count to it is drawn on top. */
 export function CountingWeight({ tenths, color }: CountingWeightProps): ReactNode {
     const { weight } = useWords();
+    // Not 'transparent', whose value of 0 Android treats as unset and draws in black.
+    const hiddenColor = useTheme().colors.clearPage;
     const reducedMotion = useReducedMotion();
     const shown = useRef(tenths);
     const [passing, setPassing] = useState<string | null>(null);
@@ -37,7 +40,7 @@ export function CountingWeight({ tenths, color }: CountingWeightProps): ReactNod
 
     return (
         <View>
-            <AppText bold size="hero" color={color} style={passing !== null && styles.covered} testID="diary-weight">
+            <AppText bold size="hero" color={passing === null ? color : hiddenColor} testID="diary-weight">
                 {weight(tenths)}
             </AppText>
             {passing !== null && (
@@ -50,6 +53,5 @@ export function CountingWeight({ tenths, color }: CountingWeightProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-    covered: { color: 'transparent' },
     count: { position: 'absolute', start: 0, width: 280 },
 });

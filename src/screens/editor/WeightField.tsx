@@ -77,6 +77,7 @@ export function WeightField({ control, previous, speciesId, focused, onSubmit }:
                         faulty={Boolean(error)}
                         autoFocus={focused}
                         onFocus={selectAll}
+                        inputAccessoryViewButtonLabel={t('common.save')}
                         onSubmitEditing={() => onSubmit()}
                         testID="entry-weight"
                     />

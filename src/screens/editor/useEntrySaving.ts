@@ -1,4 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { WEIGHT_RANGE } from '@/constants/limits';
 import { useMessages } from '@/context/MessageContext';
@@ -86,6 +87,8 @@ export function useEntrySaving({
     };
 
     return async () => {
+        // A validation error scrolls into view through `focus()`, which is a no-op on the focused input.
+        Keyboard.dismiss();
         let saved = false;
         await form.handleSubmit(async (filled) => {
             saved = await store(filled);

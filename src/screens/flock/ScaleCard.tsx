@@ -56,6 +56,7 @@ export function ScaleCard({ member: { bird, previous }, round }: ScaleCardProps)
                 }
                 // react-native-web does not know `submitBehavior`.
                 blurOnSubmit={false}
+                inputAccessoryViewButtonLabel={t('flock.next')}
                 onSubmitEditing={() => round.next()}
                 testID="flock-weight"
             />

@@ -5,6 +5,7 @@ import { SpeciesPicture } from '@/components/art/SpeciesPicture';
 import { Chip } from '@/components/Chip';
 import { SPACE } from '@/constants/layout';
 import { SPECIES_IDS } from '@/constants/species';
+import { useTheme } from '@/context/ThemeContext';
 import { useWords } from '@/context/WordsContext';
 import { useGutter } from '@/hooks/usePageStyle';
 
@@ -17,6 +18,7 @@ interface SpeciesChipsProps {
 
 export const SpeciesChips = memo(function SpeciesChips({ chosen, onChoose }: SpeciesChipsProps): ReactNode {
     const { t } = useWords();
+    const { isRtl } = useTheme();
     const gutter = useGutter();
     return (
         <View role="radiogroup" aria-label={t('common.species')} style={{ marginHorizontal: -gutter }}>
@@ -25,7 +27,8 @@ export const SpeciesChips = memo(function SpeciesChips({ chosen, onChoose }: Spe
                 data={CHOICES}
                 extraData={chosen}
                 keyExtractor={(speciesId) => speciesId ?? 'all'}
-                initialNumToRender={5}
+                // FlatList virtualizes by `I18nManager.isRTL`, which stays false because the app sets its own direction.
+                initialNumToRender={isRtl ? CHOICES.length : 5}
                 maxToRenderPerBatch={3}
                 windowSize={7}
                 showsHorizontalScrollIndicator={false}

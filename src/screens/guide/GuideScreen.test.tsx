@@ -143,7 +143,7 @@ describe('the ad slot', () => {
 test('switching to Japanese translates the UI and the guide pages', async () => {
     await openGuide();
     await tap('tab-settings', 'open-language', 'language-ja', 'tab-guide');
-    expect(screen.getByRole('tab', { name: JAPANESE.tabs.Guide })).toBeSelected();
+    expect(screen.getByTestId('tab-guide')).toHaveAccessibleName(JAPANESE.tabs.Guide);
 
     await tap('guide-cockatiel');
     const speciesPage = within(screen.getByTestId('species-page'));

@@ -87,6 +87,7 @@ export function HistoryList({ birdId, filter, onFilter, onOpen }: HistoryListPro
                 // A browser takes any scroll for a drag, even the one of a list that a search has shortened.
                 keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
                 keyboardShouldPersistTaps="handled"
+                automaticallyAdjustKeyboardInsets
                 contentContainerStyle={pageStyle}
                 testID="history-list"
             />

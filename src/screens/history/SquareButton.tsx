@@ -11,10 +11,10 @@ interface SquareButtonProps extends Pick<RaisedProps, 'label' | 'onPress' | 'tes
 
 export function SquareButton({ icon, ...rest }: SquareButtonProps): ReactNode {
     return (
-        <Raised {...rest} style={styles.square}>
+        <Raised {...rest} faceStyle={styles.square}>
             <Icon name={icon} size={24} />
         </Raised>
     );
 }
 
-const styles = StyleSheet.create({ square: { width: SIZE.control, height: SIZE.control } });
+const styles = StyleSheet.create({ square: { width: SIZE.control, height: SIZE.control - SIZE.ledge } });

@@ -46,7 +46,7 @@ describe('settings', () => {
     test('another swatch and dark mode restyle every tab at once, and survive a restart', async () => {
         await seedWeights(await seedBird(), [95, 94]);
         await launchApp();
-        const tabs = screen.getAllByRole('tab').map((tab) => tab.props.testID);
+        const tabs = screen.getAllByTestId(/^tab-/).map((tab) => tab.props.testID);
         const expectEveryTab = async (accent, page) => {
             for (const tab of tabs) {
                 await tap(tab);
@@ -182,6 +182,7 @@ describe('the daily reminder', () => {
         await seedWeights(kiwi, [95]);
         await seedEntry(pip, TODAY, { note: 'No weight yet' });
         await seedSettings({ reminderTime: '18:00' });
+        notifications.status = 'granted';
         await launchApp();
         await aMomentLater();
         expect(ringsIn(0)).toEqual(['18:00']);
@@ -219,6 +220,7 @@ describe('the daily reminder', () => {
     test('speaks the app’s language', async () => {
         await seedBird();
         await seedSettings({ reminderTime: '06:30' });
+        notifications.status = 'granted';
         await openSettings();
         await aMomentLater();
         await tap('open-language', 'language-de');
