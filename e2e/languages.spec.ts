@@ -52,6 +52,20 @@ test.describe('with the device set to Japanese', () => {
 test.describe('at a width of 320 pt', () => {
     test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotion: 'reduce' } });
 
+    test('the layout check reports clipped text', async ({ app, page }) => {
+        await app.open(DIARY);
+        await app
+            .id('diary-bird')
+            .evaluate(({ style }) => void Object.assign(style, { height: '5px', overflow: 'hidden' }));
+        expect(await findTextLayoutErrors(page)).toEqual(['Clipped: "Kiwi"']);
+    });
+
+    test('the layout check reports overlapping text', async ({ app, page }) => {
+        await app.open(DIARY);
+        await app.id('diary-bird').evaluate(({ style }) => void Object.assign(style, { marginTop: '-30px' }));
+        expect(await findTextLayoutErrors(page)).toEqual(['Overlapping: "Good to see you!" and "Kiwi"']);
+    });
+
     for (const locale of ['de', 'ja', 'th', 'ar'] as const) {
         test(`no text is clipped or overlapping in ${locale}`, async ({ app, page }) => {
             const diary = demoFlock(TODAY, 'Bluebell');

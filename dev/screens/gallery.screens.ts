@@ -18,7 +18,7 @@ async function shareThree(app: App): Promise<void> {
         times: 1,
     });
     await app.tap('entry-share', 'entry-save', 'tab-gallery', 'my-uploads');
-    await app.id('upload').getByText('Approved').waitFor({ timeout: 60_000 });
+    await app.id('upload').getByTestId('post-likes').waitFor({ timeout: 60_000 });
 }
 
 export const SCREENS: Screen[] = [

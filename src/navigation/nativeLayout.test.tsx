@@ -1,8 +1,8 @@
 import { launchApp, settle, tap } from '@dev/jest/app';
 import { startGalleryServer } from '@dev/jest/gallery/server';
-import { findNativeLayoutMismatches } from '@dev/jest/nativeLayout';
-import { daysAgo, documentPicker, TODAY } from '@dev/jest/phone';
-import { seedBird, seedEntry, seedPhoto, seedWeights } from '@dev/jest/seed';
+import { findHorizontalOverflows, findNativeLayoutMismatches, getNativeBox } from '@dev/jest/nativeLayout';
+import { daysAgo, documentPicker, setDisplay, TODAY } from '@dev/jest/phone';
+import { seedBird, seedEntry, seedPhoto, seedSettings, seedWeights } from '@dev/jest/seed';
 
 /** The testIDs to tap from Diary. Screens stay mounted, so each case also covers those that it passes through. */
 const TAP_SEQUENCES = [
@@ -28,7 +28,7 @@ const TAP_SEQUENCES = [
 
 test('the first-run screen has the same layout in Yoga as in CSS', async () => {
     await launchApp();
-    expect(await findNativeLayoutMismatches(360, 740)).toEqual([]);
+    expect(await findNativeLayoutMismatches()).toEqual([]);
 });
 
 test.each(TAP_SEQUENCES.map((testIDs) => [testIDs]))(
@@ -51,6 +51,22 @@ test.each(TAP_SEQUENCES.map((testIDs) => [testIDs]))(
             await tap(testID);
             await settle();
         }
-        expect(await findNativeLayoutMismatches(360, 740)).toEqual([]);
+        expect(await findNativeLayoutMismatches()).toEqual([]);
     },
 );
+
+test('the days of a partial calendar week align with those of a full week', async () => {
+    await seedBird();
+    await launchApp();
+    await tap('open-history', 'history-view');
+    expect(await getNativeBox('calendar-2026-06-30')).toEqual(await getNativeBox('calendar-2026-06-23'));
+});
+
+test.each(['en', 'de'])('Diary and the editor fit a width of 320 pt at a font scale of 2 in %s', async (locale) => {
+    setDisplay({ width: 320, height: 568, fontScale: 2 });
+    await seedSettings({ locale });
+    await seedWeights(await seedBird(), [95, 94], daysAgo(1));
+    await launchApp();
+    await tap('entry-add', 'open-signs');
+    expect(await findHorizontalOverflows()).toEqual([]);
+});

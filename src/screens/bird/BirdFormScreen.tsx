@@ -69,7 +69,7 @@ export function BirdFormScreen({ route, navigation }: StackProps<'BirdForm'>): R
             action={
                 <Button
                     small
-                    icon="checkmark"
+
                     label={t('common.save')}
                     busy={save.running}
                     onPress={save.run}

@@ -73,7 +73,7 @@ export function EntryEditor({ bird, opening, weigh, openDay }: EntryEditorProps)
             action={
                 <Button
                     small
-                    icon="checkmark"
+
                     label={t('common.save')}
                     busy={save.running}
                     onPress={save.run}

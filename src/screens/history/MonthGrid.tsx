@@ -62,5 +62,6 @@ export function MonthGrid({ month: { firstDay, items }, markOf, onOpen }: MonthG
 const useStyles = themedStyles(({ colors }) => ({
     grid: { paddingTop: SPACE.tight, borderTopColor: colors.rule, borderTopWidth: OUTLINE.control },
     week: { flexDirection: 'row', alignSelf: 'center', width: '97%', minWidth: WEEK_WIDTH },
-    column: { flex: 1, paddingBottom: 4 },
+    // Yoga adds `minWidth` to a child's flex share, so a blank cell needs the same one as a day.
+    column: { flex: 1, minWidth: SIZE.target, paddingBottom: 4 },
 }));
