@@ -136,15 +136,15 @@ test('a like takes 4 to 5, an unlike back to 4, no more likes pass 5, and the ow
     await expect(app.id('like-count')).toHaveText('4');
     const toggle = () => app.tap('like-toggle');
     const doubleTap = () => app.id('detail-photo').dblclick();
-    for (const [act, count] of [
+    for (const [performGesture, expectedCount] of [
         [toggle, 5],
         [toggle, 4],
         [doubleTap, 5],
         [doubleTap, 5],
     ] as const) {
-        await Promise.all([app.page.waitForResponse('**/set-liked'), act()]);
-        await expect(app.id('like-count')).toHaveText(String(count));
-        expect(await rowsOf(gallery, name)).toMatchObject([{ like_count: count }]);
+        await performGesture();
+        await expect(app.id('like-count')).toHaveText(String(expectedCount));
+        await expect.poll(() => rowsOf(gallery, name)).toMatchObject([{ like_count: expectedCount }]);
     }
 
     await owner.restart();

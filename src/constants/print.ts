@@ -33,10 +33,10 @@ h1 { font-size: 24px; line-height: 1.2 }
 svg { display: block; width: 100%; direction: ltr; font-size: 10px; overflow: visible }
 text { unicode-bidi: plaintext }
 .columns { display: flex; gap: 24px }
-.columns > div { flex: 1 }
-.columns > div:empty { display: none }
+.column { flex: 1 }
+.column:empty { display: none }
 section { break-inside: avoid; padding-top: 8px }
-.crowded { font-size: 10px; line-height: 1.25 }
+.compact { font-size: 10px; line-height: 1.25 }
 h2 { font-size: 1.1em; border-bottom: 1px solid; margin-bottom: 3px }
 section b { margin-inline-end: 4px }
 footer { margin-top: 10px; font-size: 10px }

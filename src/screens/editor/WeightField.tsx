@@ -61,7 +61,7 @@ export function WeightField({ control, previous, speciesId, focused, onSubmit }:
 
     return (
         <Card title={t('editor.weight')}>
-            <Row>
+            <Row wraps>
                 <StepKey
                     icon="remove"
                     label={t('editor.less', { weight: grams(step) })}
@@ -105,4 +105,4 @@ export function WeightField({ control, previous, speciesId, focused, onSubmit }:
     );
 }
 
-const styles = StyleSheet.create({ figure: { flex: 1 }, source: { flexGrow: 1, flexBasis: 120 } });
+const styles = StyleSheet.create({ figure: { flexGrow: 1, flexBasis: 100 }, source: { flexGrow: 1, flexBasis: 120 } });

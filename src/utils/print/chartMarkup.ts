@@ -9,7 +9,7 @@ import type { Topic } from '@/utils/periodWords';
 
 import { html, type Markup } from './markup';
 
-const SIZE = { width: 600, weightHeight: 170, foodHeight: 40, dateCount: 6 };
+const SIZE = { width: 600, weightHeight: 150, foodHeight: 40, dateCount: 6 };
 const LABEL_WIDTH = 110;
 const LINE_HEIGHT = 16;
 

@@ -10,9 +10,20 @@ import { vetSummaryOf, type SummarySection } from '@/utils/vetSummary';
 import { chartMarkup } from './chartMarkup';
 import { html, type Markup } from './markup';
 
-/** With more lines than this in its two columns, the text is set smaller to stay on one page. */
-const ROOMY_LINES = 26;
-const LINE_CHARACTERS = 55;
+const COLUMN_SECTION_IDS: SummarySection['id'][][] = [['warnings'], ['signs'], ['daily', 'events']];
+const CHARACTERS_PER_LINE = { column: 36, page: 110 };
+/** Above this line count, the text uses a smaller font size to stay on one page. */
+const MAX_FULL_SIZE_LINES = 15;
+
+function countWrappedLines(sections: SummarySection[], charactersPerLine: number): number {
+    return sections
+        .flatMap(({ lines }) => lines)
+        .reduce((count, { term = '', text }) => count + Math.ceil((term + text).length / charactersPerLine), 0);
+}
+
+function renderColumn(sections: SummarySection[]): Markup {
+    return html`<div class="column">${sections.map(sectionMarkup)}</div>`;
+}
 
 function figureMarkup({ label, value, detail = '' }: Figure): Markup {
     return html`<p>${label}<br /><b>${value}</b> ${detail}</p>`;
@@ -36,11 +47,10 @@ export function summaryTitle(bird: Bird, record: VetRecord, { t }: Words): strin
 export function summaryPage(bird: Bird, record: VetRecord, words: Words): string {
     const { t, language } = words;
     const { about, dates, figures, sections } = vetSummaryOf(bird, record, words);
-    const lineCount = sections
-        .flatMap(({ lines }) => lines)
-        .reduce((count, { text }) => count + Math.ceil(text.length / LINE_CHARACTERS), 0);
-    const renderSections = (...ids: SummarySection['id'][]): Markup[] =>
-        sections.filter(({ id }) => ids.includes(id)).map(sectionMarkup);
+    const columns = COLUMN_SECTION_IDS.map((ids) => sections.filter(({ id }) => ids.includes(id)));
+    const notes = sections.filter(({ id }) => id === 'notes');
+    const columnLineCounts = columns.map((column) => countWrappedLines(column, CHARACTERS_PER_LINE.column));
+    const lineCount = Math.max(...columnLineCounts) + countWrappedLines(notes, CHARACTERS_PER_LINE.page);
     return html`<!doctype html>
         <html lang="${language}" dir="${RIGHT_TO_LEFT_LANGUAGES.includes(language) ? 'rtl' : 'ltr'}">
             <head>
@@ -60,12 +70,9 @@ export function summaryPage(bird: Bird, record: VetRecord, words: Words): string
                 </header>
                 <div class="figures">${[...figures, ...trendFigures(record.days, words)].map(figureMarkup)}</div>
                 ${chartMarkup(record, idealBandOf(bird), words)}
-                <main class="${lineCount > ROOMY_LINES ? 'crowded' : ''}">
-                    <div class="columns">
-                        <div>${renderSections('warnings', 'daily')}</div>
-                        <div>${renderSections('signs', 'events')}</div>
-                    </div>
-                    ${renderSections('notes')}
+                <main class="${lineCount > MAX_FULL_SIZE_LINES ? 'compact' : ''}">
+                    <div class="columns">${columns.map(renderColumn)}</div>
+                    ${notes.map(sectionMarkup)}
                 </main>
                 <footer>${t('summary.caveat')}</footer>
             </body>
