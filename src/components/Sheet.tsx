@@ -7,6 +7,7 @@ import { themedStyles } from '@/context/ThemeContext';
 import { useWords } from '@/context/WordsContext';
 
 import { AppText } from './AppText';
+import { DeferredMount } from './DeferredMount';
 import { IconButton } from './IconButton';
 import { Rise } from './Rise';
 import { Row } from './Row';
@@ -29,25 +30,27 @@ export function Sheet({ title, onClose, pinned, padded, children }: SheetProps):
     const { top, bottom } = useSafeAreaInsets();
     return (
         <Scrim label={title} variant="sheet" onDismiss={onClose}>
-            <Rise
-                distance={80}
-                style={[styles.sheet, { marginTop: top + SIZE.target }, pinned !== undefined && styles.tall]}
-            >
-                <View style={styles.handle} />
-                <Row spread style={styles.header}>
-                    <AppText bold lowered size="button" role="heading">
-                        {title}
-                    </AppText>
-                    <IconButton icon="close" label={t('common.close')} onPress={onClose} testID="sheet-close" />
-                </Row>
-                {pinned !== undefined && <View style={styles.padded}>{pinned}</View>}
-                <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={[padded && styles.padded, { paddingBottom: bottom + SPACE.cards }]}
+            <DeferredMount>
+                <Rise
+                    distance={80}
+                    style={[styles.sheet, { marginTop: top + SIZE.target }, pinned !== undefined && styles.tall]}
                 >
-                    {children}
-                </ScrollView>
-            </Rise>
+                    <View style={styles.handle} />
+                    <Row spread style={styles.header}>
+                        <AppText bold lowered size="button" role="heading">
+                            {title}
+                        </AppText>
+                        <IconButton icon="close" label={t('common.close')} onPress={onClose} testID="sheet-close" />
+                    </Row>
+                    {pinned !== undefined && <View style={styles.padded}>{pinned}</View>}
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={[padded && styles.padded, { paddingBottom: bottom + SPACE.cards }]}
+                    >
+                        {children}
+                    </ScrollView>
+                </Rise>
+            </DeferredMount>
         </Scrim>
     );
 }

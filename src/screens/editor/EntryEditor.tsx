@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
-import { ConditionChips, SongChips } from '@/components/HealthChips';
 import { Screen, ScreenScroll } from '@/components/Screen';
 import { useSettings } from '@/context/SettingsContext';
 import { useWords } from '@/context/WordsContext';
@@ -14,9 +13,8 @@ import type { Bird, Day } from '@/types/diary';
 import type { EntryForm } from '@/types/entryForm';
 import { changedFields, openEntryForm } from '@/utils/entryForm';
 
-import { EntryDayField, FoodField, NoteField } from './EntryFields';
+import { DetailFields, EntryDayField } from './EntryFields';
 import { PhotosField } from './PhotosField';
-import { SignsField } from './SignsField';
 import { useDraftKeeper } from './useDraftKeeper';
 import type { EditorOpening } from './useEditorOpening';
 import { useEntryDay } from './useEntryDay';
@@ -71,14 +69,7 @@ export function EntryEditor({ bird, opening, weigh, openDay }: EntryEditorProps)
             title={t(stored ? 'editor.editTitle' : 'editor.newTitle')}
             subtitle={bird.name}
             action={
-                <Button
-                    small
-
-                    label={t('common.save')}
-                    busy={save.running}
-                    onPress={save.run}
-                    testID="entry-save"
-                />
+                <Button small label={t('common.save')} busy={save.running} onPress={save.run} testID="entry-save" />
             }
             testID="entry-editor"
         >
@@ -91,19 +82,7 @@ export function EntryEditor({ bird, opening, weigh, openDay }: EntryEditorProps)
                     onSubmit={save.run}
                 />
                 <EntryDayField control={control} storedDay={stored?.date} onChoose={day.choose} />
-                <Controller
-                    control={control}
-                    name="condition"
-                    render={({ field }) => <ConditionChips value={field.value} onChange={field.onChange} />}
-                />
-                <Controller
-                    control={control}
-                    name="songLevel"
-                    render={({ field }) => <SongChips value={field.value} onChange={field.onChange} />}
-                />
-                <SignsField control={control} />
-                <FoodField control={control} />
-                <NoteField control={control} />
+                <DetailFields control={control} />
                 <PhotosField control={control} onPick={photos.add} copying={photos.copying} />
                 {stored && (
                     <Button

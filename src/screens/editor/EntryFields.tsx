@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { memo, type ReactNode } from 'react';
+import { Controller, useController, useWatch, type Control } from 'react-hook-form';
 
 import { DayField } from '@/components/DayField';
 import { FormTextField } from '@/components/FormTextField';
+import { ConditionChips, SongChips } from '@/components/HealthChips';
 import { FOOD_RANGE, MAX_NOTE_LENGTH } from '@/constants/limits';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/context/WordsContext';
@@ -10,6 +11,8 @@ import type { Day } from '@/types/diary';
 import type { EntryForm } from '@/types/entryForm';
 import { gramsFieldError } from '@/utils/gramsField';
 import { characterCount } from '@/utils/text';
+
+import { SignsField } from './SignsField';
 
 interface EntryFieldProps {
     control: Control<EntryForm>;
@@ -41,7 +44,7 @@ export function EntryDayField({ control, storedDay, onChoose }: EntryDayFieldPro
     );
 }
 
-export function FoodField({ control }: EntryFieldProps): ReactNode {
+function FoodField({ control }: EntryFieldProps): ReactNode {
     const words = useWords();
     return (
         <FormTextField
@@ -56,7 +59,7 @@ export function FoodField({ control }: EntryFieldProps): ReactNode {
     );
 }
 
-export function NoteField({ control }: EntryFieldProps): ReactNode {
+function NoteField({ control }: EntryFieldProps): ReactNode {
     const { t, outOf } = useWords();
     const length = characterCount(useWatch({ control, name: 'note' }));
     // No `maxLength`: it would cut a pasted note short without a word.
@@ -74,3 +77,24 @@ export function NoteField({ control }: EntryFieldProps): ReactNode {
         />
     );
 }
+
+/** Memoized, so that a change to the editor's dirty or saving state does not render these fields again. */
+export const DetailFields = memo(function DetailFields({ control }: EntryFieldProps): ReactNode {
+    return (
+        <>
+            <Controller
+                control={control}
+                name="condition"
+                render={({ field }) => <ConditionChips value={field.value} onChange={field.onChange} />}
+            />
+            <Controller
+                control={control}
+                name="songLevel"
+                render={({ field }) => <SongChips value={field.value} onChange={field.onChange} />}
+            />
+            <SignsField control={control} />
+            <FoodField control={control} />
+            <NoteField control={control} />
+        </>
+    );
+});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { DeferredMount } from '@/components/DeferredMount';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { LIFE_EVENTS, MILD_SIGNS, URGENT_SIGNS } from '@/constants/health';
@@ -67,24 +68,26 @@ export function SignsField({ control }: SignsFieldProps): ReactNode {
                 testID="open-signs"
             />
             {unfolded && (
-                <View style={styles.chips}>
-                    {heading(t('editor.urgentSigns'))}
-                    {URGENT_SIGNS.map((sign) => signChip(sign, colors.poor))}
-                    {heading(t('editor.mildSigns'))}
-                    {MILD_SIGNS.map((sign) => signChip(sign, colors.fair))}
-                    {heading(t('common.events'))}
-                    {LIFE_EVENTS.map((event) => (
-                        <HintedChip
-                            key={event}
-                            name={t(`events.${event}.name`)}
-                            hint={t(`events.${event}.hint`)}
-                            chosen={events.value.includes(event)}
-                            statusFill={colors.song}
-                            onPress={() => events.onChange(toggled(events.value, event))}
-                            testID={`event-${event}`}
-                        />
-                    ))}
-                </View>
+                <DeferredMount>
+                    <View style={styles.chips}>
+                        {heading(t('editor.urgentSigns'))}
+                        {URGENT_SIGNS.map((sign) => signChip(sign, colors.poor))}
+                        {heading(t('editor.mildSigns'))}
+                        {MILD_SIGNS.map((sign) => signChip(sign, colors.fair))}
+                        {heading(t('common.events'))}
+                        {LIFE_EVENTS.map((event) => (
+                            <HintedChip
+                                key={event}
+                                name={t(`events.${event}.name`)}
+                                hint={t(`events.${event}.hint`)}
+                                chosen={events.value.includes(event)}
+                                statusFill={colors.song}
+                                onPress={() => events.onChange(toggled(events.value, event))}
+                                testID={`event-${event}`}
+                            />
+                        ))}
+                    </View>
+                </DeferredMount>
             )}
         </Card>
     );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Burst } from '@/components/Burst';
+import { DeferredMount } from '@/components/DeferredMount';
 import { Icon } from '@/components/Icon';
 import { Raised } from '@/components/Raised';
 import { Row } from '@/components/Row';
@@ -53,7 +54,11 @@ export function HeartButton({ heart, birdName, disabled, large }: HeartButtonPro
                         color={disabled ? colors.quiet : liked ? colors.card : colors.text}
                     />
                 </Raised>
-                {bursts > 0 && <Burst key={bursts} radius={size} />}
+                {bursts > 0 && (
+                    <DeferredMount key={bursts}>
+                        <Burst radius={size} />
+                    </DeferredMount>
+                )}
             </View>
         </Row>
     );

@@ -1,3 +1,5 @@
+import { startTransition } from 'react';
+
 import { useMessages } from '@/context/MessageContext';
 import { useSettingsActions } from '@/context/SettingsContext';
 import { useWords } from '@/context/WordsContext';
@@ -8,5 +10,9 @@ export function useChangeSettings(): (changes: Partial<Settings>) => void {
     const { t } = useWords();
     const { changeSettings } = useSettingsActions();
     const { showFailure } = useMessages();
-    return (changes) => void changeSettings(changes).catch((error) => showFailure(error, t('failure.notSaved')));
+    // A setting can re-render every mounted screen. As a transition, that does not block the press animation.
+    return (changes) =>
+        startTransition(() => {
+            changeSettings(changes).catch((error) => showFailure(error, t('failure.notSaved')));
+        });
 }

@@ -18,11 +18,12 @@ const ITEM_JSON = `json_object('date', date, 'weightTenths', weight_tenths, 'con
         substr(note, 1, ${EXCERPT_LENGTH})))`;
 
 interface Selection {
+    table: string;
     where: string;
     params: Record<string, string>;
 }
 
-function selectionOf(birdId: string, { text, conditions, songLevels, signs }: HistoryFilter): Selection {
+function buildSelection(birdId: string, { text, conditions, songLevels, signs }: HistoryFilter): Selection {
     const params: Selection['params'] = { $bird: birdId };
     const clauses = (name: string, values: string[], clause: (param: string) => string): string[] =>
         values.map((value, index) => {
@@ -32,13 +33,15 @@ function selectionOf(birdId: string, { text, conditions, songLevels, signs }: Hi
     const words = foldText(text).split(/\s+/).filter(Boolean);
     const parts = [
         'bird_id = $bird',
-        // The first test lets SQLite search the index of notes, and leave the table unread.
+        // The first condition repeats the predicate of the partial index `notes_of_bird`, as SQLite requires.
         ...clauses('word', words, (word) => `note_folded <> '' AND instr(note_folded, ${word})`),
         clauses('condition', conditions, (value) => `condition = ${value}`).join(' OR '),
         clauses('song', songLevels, (value) => `song_level = ${value}`).join(' OR '),
         clauses('sign', signs, (value) => `instr(signs, json_quote(${value}))`).join(' OR '),
     ];
-    return { params, where: `(${parts.filter(Boolean).join(') AND (')})` };
+    // The query planner would otherwise choose the (bird_id, date) index, and read every row of the bird.
+    const table = words.length ? 'entries INDEXED BY notes_of_bird' : 'entries';
+    return { table, params, where: `(${parts.filter(Boolean).join(') AND (')})` };
 }
 
 export interface HistoryPage {
@@ -49,19 +52,19 @@ export interface HistoryPage {
 
 /** Newest first. */
 export function loadHistory(birdId: string, filter: HistoryFilter, page: HistoryPage): Promise<HistoryItem[]> {
-    const { where, params } = selectionOf(birdId, filter);
+    const { table, where, params } = buildSelection(birdId, filter);
     return read((db) =>
         selectItems(
             db,
-            `SELECT ${ITEM_JSON} AS item FROM entries WHERE ${where} AND date < $before ORDER BY date DESC LIMIT $size`,
+            `SELECT ${ITEM_JSON} AS item FROM ${table} WHERE ${where} AND date < $before ORDER BY date DESC LIMIT $size`,
             { ...params, $word: params.$word0 ?? '', $before: page.before, $size: page.size },
         ),
     );
 }
 
 export async function countHistory(birdId: string, filter: HistoryFilter): Promise<number> {
-    const { where, params } = selectionOf(birdId, filter);
-    const query = `SELECT count(*) AS count FROM entries WHERE ${where}`;
+    const { table, where, params } = buildSelection(birdId, filter);
+    const query = `SELECT count(*) AS count FROM ${table} WHERE ${where}`;
     return (await read((db) => db.getFirstAsync<{ count: number }>(query, params)))?.count ?? 0;
 }
 
