@@ -62,12 +62,6 @@ export function pickDay(testID: string, day: Day): Promise<void> {
     return pickMoment(testID, new Date(`${day}T12:00:00Z`));
 }
 
-/** Jest lays nothing out, so a view that measures itself has to be told its size. */
-export async function layOut(target: string | Element, width: number, height: number): Promise<void> {
-    fireEvent(find(target), 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
-    await settle();
-}
-
 export function pressAndroidBack(): Promise<void> {
     return settle(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }

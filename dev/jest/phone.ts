@@ -16,13 +16,13 @@ import { resetSystem } from './standIns/system';
 
 export { daysAgo, holdTimers, setNow, setToday, TODAY } from './clock';
 export { allowErrors } from './consoleErrors';
-export { pictureBytes, pictureOf } from './pictures';
-export { asSystem, cacheFile, listFiles, moveDocuments } from './standIns/files';
+export { pictureOf } from './pictures';
+export { cacheFile, listFiles, moveDocuments } from './standIns/files';
 export { picker } from './standIns/imagePicker';
 export { notifications } from './standIns/notifications';
 export { readDatabaseFile, sql } from './standIns/sqlite';
 export { sendLink, setAppState, setDisplay } from './standIns/system';
-export { disk, documentPicker, region, replaceDatabaseFile, setOnline, shareSheet, wipeCache };
+export { disk, documentPicker, region, setOnline, shareSheet, wipeCache };
 
 /** No stand-in waits on a timer, so work that is under way has ended when this resolves. */
 export async function drain(): Promise<void> {

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { readPhotoFile } from '@/services/device/photoFolder';
 import { loadEntry } from '@/services/diary/entries';
-import { killApp, launchApp, pickDay, restartApp, settle, tap, typeInto } from '@dev/jest/app';
+import { killApp, launchApp, pickDay, pressAndroidBack, restartApp, settle, tap, typeInto } from '@dev/jest/app';
 import {
     daysAgo,
     disk,
@@ -292,3 +292,31 @@ describe('photos', () => {
         expect((await stored()).photos).toEqual([]);
     });
 });
+
+if (Platform.OS === 'android') {
+    test('the hardware back button asks before discarding changes', async () => {
+        await openNewEntry();
+        await typeInto('entry-weight', '96');
+        await pressAndroidBack();
+        expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    });
+
+    test('the weight input keeps its height when a long value shrinks its font', async () => {
+        await openNewEntry();
+        expect(screen.getByTestId('entry-weight')).toHaveStyle({ height: 64, fontSize: 46 });
+        await typeInto('entry-weight', '1050.5');
+        expect(screen.getByTestId('entry-weight')).toHaveStyle({ height: 64, fontSize: 32 });
+    });
+}
+
+if (Platform.OS === 'ios') {
+    test('the inline calendar is reset through its value when a change of date is refused', async () => {
+        const getCalendarDay = () => screen.getByTestId('entry-date-picker').props.value.toISOString().slice(0, 10);
+        await openNewEntry();
+        await typeInto('entry-weight', '96');
+        await pickDay('entry-date', daysAgo(1));
+        expect(getCalendarDay()).toBe(daysAgo(1));
+        await tap('confirm-no');
+        expect(getCalendarDay()).toBe(TODAY);
+    });
+}

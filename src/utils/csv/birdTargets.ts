@@ -8,11 +8,14 @@ type StoredBirds = LogContext['birds'];
 /** Where a bird's name was found. Only the first is sure to be a name. */
 export type NameOrigin = 'table' | 'loneHeading' | 'fileName';
 
-export const nameKey = (name: string): string => tidyText(name).toLowerCase().replace(/\s+/g, ' ');
+/** Names with equal keys are one bird: letter case, character width, spacing and a trailing period are ignored. */
+export function getNameKey(name: string): string {
+    return tidyText(name).normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').replace(/\.$/, '');
+}
 
 export function birdsNamed(name: string, birds: StoredBirds): StoredBirds {
-    const key = nameKey(name);
-    return birds.filter((bird) => nameKey(bird.name) === key);
+    const key = getNameKey(name);
+    return birds.filter((bird) => getNameKey(bird.name) === key);
 }
 
 export function nameFromFile(fileName: string): string {

@@ -2,7 +2,7 @@ import type { SpeciesId } from '@/constants/species';
 import type { CsvRecord, ImportedBird, LogBird, LogChoices, LogContext } from '@/types/csv';
 import type { Day } from '@/types/diary';
 
-import { likelyTarget, nameKey, type NameOrigin } from './birdTargets';
+import { likelyTarget, getNameKey, type NameOrigin } from './birdTargets';
 import { remembered } from './vocabulary';
 
 export interface Sighting {
@@ -44,7 +44,7 @@ function onePerDay(sightings: Sighting[], repeats: Sighting[]): CsvRecord[] {
 /** Gathers a file's records under the names it uses, then hands them to the diary's birds. */
 export class Flock {
     private readonly named = new Map<string, Gathered>();
-    private readonly keyOf = remembered(nameKey);
+    private readonly keyOf = remembered(getNameKey);
 
     get size(): number {
         return this.named.size;
