@@ -6,13 +6,16 @@ import { findChromium } from '../../e2e/support/browser';
 import { findOnPath, outPath } from './paths';
 import { run, runOrThrow } from './run';
 
+/** Latin, Arabic and Thai, and Japanese: the scripts that the layout tests measure. */
+const FONT_PACKAGES = ['fonts-liberation', 'fonts-noto-core', 'fonts-droid-fallback'];
+
 async function installBrowser(): Promise<void> {
     if (findChromium() || existsSync(chromium.executablePath())) return;
     console.log('Installing Chromium…');
     // Debian's package comes first, since a build machine often reaches its package mirror and nothing else.
     if (process.getuid?.() === 0 && findOnPath('apt-get')) {
         await run(['apt-get', 'update']);
-        await run(['apt-get', 'install', '-y', 'chromium', 'fonts-liberation'], {
+        await run(['apt-get', 'install', '-y', 'chromium', ...FONT_PACKAGES], {
             env: { DEBIAN_FRONTEND: 'noninteractive' },
         });
     }
