@@ -1,24 +1,29 @@
 import type { PaintName, Point, Shape, Span } from '@/types/charts';
 
-const at = (x: number, y: number): string => `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
+/** Smaller corners are drawn square, which saves four arcs on each of a dense chart's bars. */
+const MIN_VISIBLE_RADIUS = 1.5;
+
+const formatPoint = (x: number, y: number): string => `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
 
 export function linePath(points: Point[]): string {
-    return points.length < 2 ? '' : `M${points.map(({ x, y }) => at(x, y)).join('L')}`;
+    return points.length < 2 ? '' : `M${points.map(({ x, y }) => formatPoint(x, y)).join('L')}`;
 }
 
 export function boxPath({ from, to }: Span, top: number, bottom: number, radius = 0): string {
     const r = Math.min(radius, (to - from) / 2, (bottom - top) / 2);
-    const corner = (x: number, y: number): string => (r > 0 ? `A${at(r, r)} 0 0 1 ${at(x, y)}` : '');
+    if (r < MIN_VISIBLE_RADIUS)
+        return `M${formatPoint(from, top)}L${formatPoint(to, top)}L${formatPoint(to, bottom)}L${formatPoint(from, bottom)}Z`;
+    const drawArc = (x: number, y: number): string => `A${formatPoint(r, r)} 0 0 1 ${formatPoint(x, y)}`;
     return [
-        `M${at(from + r, top)}L${at(to - r, top)}${corner(to, top + r)}`,
-        `L${at(to, bottom - r)}${corner(to - r, bottom)}`,
-        `L${at(from + r, bottom)}${corner(from, bottom - r)}`,
-        `L${at(from, top + r)}${corner(from + r, top)}Z`,
+        `M${formatPoint(from + r, top)}L${formatPoint(to - r, top)}${drawArc(to, top + r)}`,
+        `L${formatPoint(to, bottom - r)}${drawArc(to - r, bottom)}`,
+        `L${formatPoint(from + r, bottom)}${drawArc(from, bottom - r)}`,
+        `L${formatPoint(from, top + r)}${drawArc(from + r, top)}Z`,
     ].join('');
 }
 
 export function trianglePath({ x, y }: Point, radius: number): string {
-    return `M${at(x, y - radius)}L${at(x + radius, y + radius * 0.8)}L${at(x - radius, y + radius * 0.8)}Z`;
+    return `M${formatPoint(x, y - radius)}L${formatPoint(x + radius, y + radius * 0.8)}L${formatPoint(x - radius, y + radius * 0.8)}Z`;
 }
 
 /** Many paths as one shape, or none where there is nothing to draw. */
