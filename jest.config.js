@@ -54,7 +54,9 @@ module.exports = {
         {
             ...common,
             displayName: 'rules',
-            testMatch: [...PURE_FOLDERS, 'dev/tools'].map((folder) => `<rootDir>/${folder}/**/*.test.ts`),
+            testMatch: [...PURE_FOLDERS, 'dev/tools', 'dev/scripts'].map(
+                (folder) => `<rootDir>/${folder}/**/*.test.ts`,
+            ),
             moduleNameMapper: ALIASES,
             setupFiles: ['<rootDir>/dev/jest/hermes.ts'],
         },

@@ -9,7 +9,7 @@ async function main(): Promise<void> {
     try {
         const posts = await seedDemoPosts(gallery);
         console.log(`The gallery is at ${gallery.url}, with ${posts.length} demo posts.`);
-        await runNodeAgainst(gallery, [require.resolve('expo/bin/cli'), 'start', ...process.argv.slice(2)]);
+        await runNodeAgainst(gallery, ['--import', 'tsx', 'dev/scripts/dev.ts', ...process.argv.slice(2)]);
     } finally {
         await stopLocalGallery(gallery);
     }

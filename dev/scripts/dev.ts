@@ -1,8 +1,8 @@
 // npm run dev [-- EXPO FLAGS]
-import { SELF_CONTAINED } from './exportApp';
+import { getDevServerEnv } from './devServerEnv';
 import { run, type Env } from './run';
 
-const env = { ...SELF_CONTAINED, ...(process.env as Env) };
+const env = { ...getDevServerEnv(process.stdout.isTTY), ...(process.env as Env) };
 void run(['npx', 'expo', 'start', ...process.argv.slice(2)], { env, live: true }).then(({ ok }) => {
     process.exitCode = ok ? 0 : 1;
 });
