@@ -1,5 +1,5 @@
-// babel-jest, with a cache key that leaves out Jest's own settings and the root directory.
-// Compiling React Native takes a minute, which a second platform or checkout need not repeat.
+// babel-jest, with a cache key that leaves out Jest's own settings and the project's folder.
+// Compiling React Native takes a minute per platform, and a new stand-in or a second checkout need not repeat it.
 const { createHash } = require('node:crypto');
 const { readFileSync } = require('node:fs');
 const { relative } = require('node:path');
@@ -11,11 +11,8 @@ const toolchain = ['../../babel.config.js', 'babel-preset-expo/package.json', 'r
 
 exports.createTransformer = (options) => ({
     ...babelJest.createTransformer(options),
-    getCacheKey(source, path, { config, instrument }) {
-        // Outside production builds, the platform affects Babel's output only where it inlines `process.env.EXPO_OS`.
-        const platform = source.includes('EXPO_OS') ? options.caller.platform : 'any';
-        return createHash('sha1')
-            .update(JSON.stringify([toolchain, platform, instrument, relative(config.rootDir, path), source]))
-            .digest('hex');
-    },
+    getCacheKey: (source, path, { config, instrument }) =>
+        createHash('sha1')
+            .update(JSON.stringify([toolchain, options, instrument, relative(config.rootDir, path), source]))
+            .digest('hex'),
 });
