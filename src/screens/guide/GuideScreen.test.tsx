@@ -2,6 +2,7 @@ import { launchApp, restartApp, tap, typeInto } from '@dev/jest/app';
 import { allowErrors, daysAgo, setOnline, setToday } from '@dev/jest/phone';
 import { seedBird, seedWeights } from '@dev/jest/seed';
 import { screen, within } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { SIGNS } from '@/constants/health';
 import { loadGuide } from '@/locales';
@@ -149,4 +150,9 @@ test('switching to Japanese translates the UI and the guide pages', async () => 
     const speciesPage = within(screen.getByTestId('species-page'));
     expect(speciesPage.getByText(JAPANESE.species.cockatiel)).toBeOnTheScreen();
     expect(speciesPage.getByText(JAPANESE_GUIDE.disclaimer)).toBeOnTheScreen();
+});
+
+test('the species list adjusts its insets for the iOS keyboard', async () => {
+    await openGuide();
+    expect(screen.UNSAFE_getByType(FlatList).props.automaticallyAdjustKeyboardInsets).toBe(true);
 });

@@ -33,6 +33,7 @@ export function GuideScreen(): ReactNode {
                         initialNumToRender={2}
                         maxToRenderPerBatch={3}
                         keyboardShouldPersistTaps="handled"
+                        automaticallyAdjustKeyboardInsets
                         contentContainerStyle={[pageStyle, styles.stack]}
                         ListHeaderComponent={
                             <View style={styles.stack}>
