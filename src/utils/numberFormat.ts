@@ -6,7 +6,11 @@ import type { Language } from '@/constants/languages';
  */
 export function createNumberFormatter(language: Language): (value: number, decimals?: number) => string {
     const decimalSeparator = new Intl.NumberFormat(language).format(0.5).includes(',') ? ',' : '.';
-    return (value, decimals = 0) => value.toFixed(decimals).replace('.', decimalSeparator);
+    return (value, decimals = 0) => {
+        // `toFixed` alone rounds 5.05 down, because its binary value is slightly below the tie.
+        const rounded = Math.round(value * 10 ** decimals) / 10 ** decimals;
+        return rounded.toFixed(decimals).replace('.', decimalSeparator);
+    };
 }
 
 /** Returns the sign of `value` after rounding to one decimal. */

@@ -29,8 +29,11 @@ test('a change keeps its tenths and its sign', () => {
     expect(signedPercent(-5.84)).toBe('−5.8%');
 });
 
-test('a tie rounds up', () => {
-    expect(wordsIn('auto').percent(6.25)).toBe('6.3%');
+test.each([
+    [6.25, '6.3%'],
+    [5.05, '5.1%'],
+])('the tie %d rounds up to %s', (percent, expected) => {
+    expect(wordsIn('auto').percent(percent)).toBe(expected);
 });
 
 test('Arabic numbers use Western digits and a decimal point', async () => {
