@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking, Platform, StyleSheet } from 'react-native';
 
 import { ACCENTS, DARK_SURFACES, LIGHT_SURFACES } from '@/constants/theme';
 import { FOLLOW_DELAY_MS } from '@/hooks/useFollower';
@@ -62,6 +62,12 @@ describe('settings', () => {
         await restartApp();
         await expectEveryTab(ACCENTS.teal, 'dark');
         expect(screen.getByRole('radio', { name: 'Teal' })).toBeChecked();
+    });
+
+    test('each tab has a role that the platform announces', async () => {
+        await launchApp();
+        const expectedRole = Platform.OS === 'ios' ? 'button' : 'tab';
+        expect(screen.getAllByTestId(/^tab-/).map((tab) => tab.props.role)).toEqual(Array(5).fill(expectedRole));
     });
 
     test('the system’s dark mode is followed until another appearance is chosen', async () => {
