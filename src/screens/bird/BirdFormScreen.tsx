@@ -66,16 +66,7 @@ export function BirdFormScreen({ route, navigation }: StackProps<'BirdForm'>): R
         <Screen
             inner
             title={t(route.params?.birdId ? 'diary.editBird' : 'birds.add')}
-            action={
-                <Button
-                    small
-
-                    label={t('common.save')}
-                    busy={save.running}
-                    onPress={save.run}
-                    testID="bird-save"
-                />
-            }
+            action={<Button small label={t('common.save')} busy={save.running} onPress={save.run} testID="bird-save" />}
             testID="bird-form"
         >
             <ScreenScroll form>

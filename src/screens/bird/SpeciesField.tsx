@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -12,9 +12,6 @@ import { SPACE } from '@/constants/layout';
 import { SPECIES, type SpeciesId } from '@/constants/species';
 import { useWords } from '@/context/WordsContext';
 import { findSpecies } from '@/utils/speciesSearch';
-
-/** Drawn before the rest, so that the sheet opens at once. */
-const FIRST_ROWS = 6;
 
 export function SpeciesField({ value, onChange }: Choosing<SpeciesId>): ReactNode {
     const { t } = useWords();
@@ -43,7 +40,6 @@ function SpeciesSheet({ value, onChange, onClose }: SpeciesSheetProps): ReactNod
     const { t } = useWords();
     const [query, setQuery] = useState('');
     const found = findSpecies(query, t);
-    const drawn = useDeferredValue(Infinity, FIRST_ROWS);
     return (
         <Sheet
             title={t('common.species')}
@@ -62,7 +58,7 @@ function SpeciesSheet({ value, onChange, onClose }: SpeciesSheetProps): ReactNod
                     {t('common.noMatch')}
                 </AppText>
             )}
-            {[...found, null].slice(0, drawn).map((speciesId) => (
+            {[...found, null].map((speciesId) => (
                 <ListRow
                     key={speciesId}
                     label={t(`species.${speciesId ?? 'other'}`)}

@@ -11,8 +11,15 @@ export function linePath(points: Point[]): string {
 
 export function boxPath({ from, to }: Span, top: number, bottom: number, radius = 0): string {
     const r = Math.min(radius, (to - from) / 2, (bottom - top) / 2);
-    if (r < MIN_VISIBLE_RADIUS)
-        return `M${formatPoint(from, top)}L${formatPoint(to, top)}L${formatPoint(to, bottom)}L${formatPoint(from, bottom)}Z`;
+    if (r < MIN_VISIBLE_RADIUS) {
+        const corners = [
+            { x: from, y: top },
+            { x: to, y: top },
+            { x: to, y: bottom },
+            { x: from, y: bottom },
+        ];
+        return `${linePath(corners)}Z`;
+    }
     const drawArc = (x: number, y: number): string => `A${formatPoint(r, r)} 0 0 1 ${formatPoint(x, y)}`;
     return [
         `M${formatPoint(from + r, top)}L${formatPoint(to - r, top)}${drawArc(to, top + r)}`,
